@@ -1,0 +1,38 @@
+import { open } from '@op-engineering/op-sqlite';
+import nativeDevice from 'photo-backup-native/src/NativeDevice';
+import nativeDrive from 'photo-backup-native/src/NativeDrive';
+import nativePhotoLibrary from 'photo-backup-native/src/NativePhotoLibrary';
+import nativePurchases from 'photo-backup-native/src/NativePurchases';
+import { Alert, AppState, Linking, PermissionsAndroid, Platform } from 'react-native';
+import backgroundActions from 'react-native-background-actions';
+import type { Services } from '../ports/services';
+import { createBackgroundTask } from './backgroundTask';
+import { ANDROID_CAPABILITIES, createDevice, IOS_CAPABILITIES } from './device';
+import { createDialogs } from './dialogs';
+import { createDrive } from './drive';
+import { createPhotoLibrary } from './photoLibrary';
+import { createPurchases } from './purchases';
+import { createSqlDriver } from './sqlDriver';
+
+/** The only importer of native modules. Each adapter takes its module as a parameter. */
+export function createPlatformServices(): Services {
+  return {
+    photoLibrary: createPhotoLibrary(nativePhotoLibrary),
+    drive: createDrive(nativeDrive),
+    purchases: createPurchases(nativePurchases),
+    sqlDriver: createSqlDriver({ nativeDevice, openConnection: open }),
+    backgroundTask: createBackgroundTask({
+      platformOs: Platform.OS,
+      backgroundActions,
+      nativeDevice,
+      permissionsAndroid: PermissionsAndroid,
+    }),
+    dialogs: createDialogs(Alert),
+    device: createDevice({
+      nativeDevice,
+      capabilities: Platform.OS === 'ios' ? IOS_CAPABILITIES : ANDROID_CAPABILITIES,
+      appState: AppState,
+      linking: Linking,
+    }),
+  };
+}

@@ -1,0 +1,53 @@
+import type { Spec as NativeDevice } from 'photo-backup-native/src/NativeDevice';
+import type { AppStateStatus } from 'react-native';
+import * as v from 'valibot';
+import type { Capabilities, Device } from '../ports/device';
+import { awaitNativeCall, createUnsubscribe, parseNativeResult } from './nativeBridge';
+
+export const IOS_CAPABILITIES: Capabilities = {
+  hasLivePhotos: true,
+  hasEditedVersions: true,
+  hasCloudOriginals: true,
+  hasHiddenAlbum: true,
+  hasDesktopEdition: true,
+  supportsApfs: true,
+  // iOS 26 can continue a run in the background, but may refuse or end it at any time.
+  canSyncInBackground: false,
+  storeName: 'App Store',
+};
+
+export const ANDROID_CAPABILITIES: Capabilities = {
+  hasLivePhotos: false,
+  hasEditedVersions: false,
+  hasCloudOriginals: false,
+  hasHiddenAlbum: false,
+  hasDesktopEdition: false,
+  supportsApfs: false,
+  canSyncInBackground: true,
+  storeName: 'Google Play',
+};
+
+interface DeviceDependencies {
+  nativeDevice: Pick<NativeDevice, 'generateUuid' | 'getAppVersion'>;
+  capabilities: Capabilities;
+  appState: {
+    addEventListener(type: 'change', listener: (state: AppStateStatus) => void): { remove(): void };
+  };
+  linking: { openSettings(): Promise<void> };
+}
+
+export function createDevice({ nativeDevice, capabilities, appState, linking }: DeviceDependencies): Device {
+  return {
+    capabilities,
+    getCurrentTime: () => Date.now(),
+    generateUuid: () => parseNativeResult(v.pipe(v.string(), v.uuid()), nativeDevice.generateUuid()),
+    getAppVersion: () => parseNativeResult(v.string(), nativeDevice.getAppVersion()),
+    openSystemSettings: () => awaitNativeCall(linking.openSettings()),
+    onForeground: (listener) =>
+      createUnsubscribe(
+        appState.addEventListener('change', (state) => {
+          if (state === 'active') listener();
+        }),
+      ),
+  };
+}
