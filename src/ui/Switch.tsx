@@ -1,0 +1,34 @@
+import { Switch as NativeSwitch } from 'react-native';
+import { ListRow } from './ListRow';
+import { useColors } from './theme';
+
+interface SwitchProps {
+  label: string;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+  isDisabled?: boolean;
+}
+
+/** `label` is read by screen readers only. */
+export function Switch({ label, isOn, onChange, isDisabled }: SwitchProps) {
+  const colors = useColors();
+  return (
+    <NativeSwitch
+      accessibilityLabel={label}
+      value={isOn}
+      onValueChange={onChange}
+      disabled={isDisabled}
+      trackColor={{ false: colors.switchTrack, true: colors.accentFill }}
+      thumbColor={colors.onFill}
+    />
+  );
+}
+
+interface SwitchRowProps extends Omit<SwitchProps, 'label'> {
+  title: string;
+  subtitle?: string;
+}
+
+export function SwitchRow({ title, subtitle, ...switchProps }: SwitchRowProps) {
+  return <ListRow title={title} subtitle={subtitle} control={<Switch label={title} {...switchProps} />} />;
+}
