@@ -1,0 +1,76 @@
+import { randomUUID } from 'node:crypto';
+import packageJson from '../../package.json';
+import type { Capabilities, Device } from '../../src/ports/device';
+import { createEmitter, type Unsubscribe } from '../../src/ports/subscription';
+import type { FakePlatform } from './platform';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+const CAPABILITIES: Record<FakePlatform, Capabilities> = {
+  ios: {
+    hasLivePhotos: true,
+    hasEditedVersions: true,
+    hasCloudOriginals: true,
+    hasHiddenAlbum: true,
+    hasDesktopEdition: true,
+    supportsApfs: true,
+    canSyncInBackground: false,
+    storeName: 'App Store',
+  },
+  android: {
+    hasLivePhotos: false,
+    hasEditedVersions: false,
+    hasCloudOriginals: false,
+    hasHiddenAlbum: false,
+    hasDesktopEdition: false,
+    supportsApfs: false,
+    canSyncInBackground: true,
+    storeName: 'Google Play',
+  },
+};
+
+export class FakeDevice implements Device {
+  readonly capabilities: Capabilities;
+  /** Added to the host's clock, which keeps running. */
+  clockOffsetMs = 0;
+  openedSystemSettingsCount = 0;
+  private readonly foregroundEvents = createEmitter();
+
+  constructor(platform: FakePlatform) {
+    this.capabilities = { ...CAPABILITIES[platform] };
+  }
+
+  /** A negative `dayCount` moves the clock back. */
+  advanceClockByDays(dayCount: number): void {
+    this.clockOffsetMs += dayCount * DAY_MS;
+  }
+
+  setCurrentTime(time: number): void {
+    this.clockOffsetMs = time - Date.now();
+  }
+
+  enterForeground(): void {
+    this.foregroundEvents.emit();
+  }
+
+  getCurrentTime(): number {
+    return Date.now() + this.clockOffsetMs;
+  }
+
+  generateUuid(): Promise<string> {
+    return Promise.resolve(randomUUID());
+  }
+
+  getAppVersion(): Promise<string> {
+    return Promise.resolve(packageJson.version);
+  }
+
+  openSystemSettings(): Promise<void> {
+    this.openedSystemSettingsCount += 1;
+    return Promise.resolve();
+  }
+
+  onForeground(listener: () => void): Unsubscribe {
+    return this.foregroundEvents.subscribe(listener);
+  }
+}
