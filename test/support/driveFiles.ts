@@ -31,7 +31,7 @@ export class DriveFiles {
   }
 
   /** Creates missing directories, and replaces an existing file. */
-  writeFile(relativePath: string, content: string): void {
+  writeFile(relativePath: string, content: string | Buffer): void {
     fs.mkdirSync(path.dirname(this.getPath(relativePath)), { recursive: true });
     fs.writeFileSync(this.getPath(relativePath), content);
   }

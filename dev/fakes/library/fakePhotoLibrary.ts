@@ -84,7 +84,7 @@ export class FakePhotoLibrary extends LibraryModel implements PhotoLibrary {
     if (!this.canListAlbums()) throw new AppError('assetNotFound', `albumId=${albumId}`);
     const { assetIds } = this.getAlbum(albumId);
     return this.assetIdEnumerations.getPage(pageKey, pageSize, () =>
-      assetIds.filter((assetId) => this.findVisibleAsset(assetId) !== undefined),
+      [...new Set(assetIds)].filter((assetId) => this.findVisibleAsset(assetId) !== undefined),
     );
   }
 
