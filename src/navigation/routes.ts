@@ -12,6 +12,7 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Onboarding: undefined;
+  PhotoAccess: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ChooseDestination: undefined;
   AlbumDetail: { albumId: string; filter?: AlbumItemQuery['filter'] };

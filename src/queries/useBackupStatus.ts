@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { BackupStatus } from '../library/types';
 import { useApplication } from './ApplicationProvider';
+import { useActiveDestination } from './useDestinations';
 
 /** Undefined while loading. */
 export function useBackupStatus(): BackupStatus | undefined {
@@ -16,4 +17,12 @@ export function useStatusRefresh(): { isRefreshing: boolean; onRefresh: () => vo
       mutate();
     },
   };
+}
+
+/** Whether full counts mean "complete": the whole library has been checked, and the backup is still ours. */
+export function useIsStatusConfirmed(): boolean {
+  const status = useBackupStatus();
+  const state = useActiveDestination()?.state;
+  if (status === undefined) return false;
+  return status.isIndexCurrent && status.isScanComplete && (state === 'connected' || state === 'missing');
 }

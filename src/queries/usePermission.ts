@@ -33,3 +33,7 @@ export function useOpenSystemSettings(): () => void {
   const { device } = useApplication().services;
   return useMutation({ mutationFn: () => device.openSystemSettings() }).mutate;
 }
+
+export function canReadPhotos(permission: PhotoPermission): boolean {
+  return permission !== 'denied' && permission !== 'undetermined';
+}

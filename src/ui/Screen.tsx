@@ -10,11 +10,17 @@ interface ScreenFrameProps {
   kind?: 'stack' | 'tab' | 'fullScreen';
   /** Stays below the scrolling content. */
   footer?: ReactNode;
+  maxContentWidth?: number;
   children?: ReactNode;
 }
 
 /** Background, safe areas and footer, for a screen that brings its own list. */
-export function ScreenFrame({ kind = 'stack', footer, children }: ScreenFrameProps) {
+export function ScreenFrame({
+  kind = 'stack',
+  footer,
+  maxContentWidth = MAX_CONTENT_WIDTH,
+  children,
+}: ScreenFrameProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { isWide } = useLayout();
@@ -29,7 +35,14 @@ export function ScreenFrame({ kind = 'stack', footer, children }: ScreenFramePro
     <View style={[styles.frame, frameStyle]}>
       {children}
       {footer && (
-        <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>{footer}</View>
+        <View
+          style={[
+            styles.footer,
+            { maxWidth: maxContentWidth, paddingBottom: Math.max(insets.bottom, spacing.lg) },
+          ]}
+        >
+          {footer}
+        </View>
       )}
     </View>
   );
@@ -74,7 +87,6 @@ interface ScreenProps extends ScreenFrameProps {
   title?: string;
   titleAccessory?: ReactNode;
   refresh?: Refresh;
-  maxContentWidth?: number;
   contentStyle?: StyleProp<ViewStyle>;
 }
 
@@ -91,7 +103,7 @@ export function Screen({
 }: ScreenProps) {
   const baseContentStyle = useContentStyle(maxContentWidth);
   return (
-    <ScreenFrame kind={kind} footer={footer}>
+    <ScreenFrame kind={kind} footer={footer} maxContentWidth={maxContentWidth}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
@@ -126,7 +138,6 @@ const styles = StyleSheet.create({
   },
   footer: {
     width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
     alignSelf: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

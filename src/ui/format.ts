@@ -17,6 +17,11 @@ export function formatQuantity(count: number, singular: string, plural = `${sing
   return `${formatCount(count)} ${count === 1 ? singular : plural}`;
 }
 
+/** "12,480 photos and videos". */
+export function formatAssetCount(count: number): string {
+  return formatQuantity(count, 'photo or video', 'photos and videos');
+}
+
 /** Rounds down, so that "100%" means finished. */
 export function formatPercent(fraction: number): string {
   // The epsilon keeps 0.29 * 100, which is 28.999…, at 29.

@@ -1,0 +1,148 @@
+import File from 'lucide-react-native/icons/file';
+import FileX from 'lucide-react-native/icons/file-x';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useLayoutEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import type { ItemDetail, ItemFile } from '../../library/types';
+import { HeaderItem } from '../../navigation/HeaderItem';
+import type { RootScreenProps } from '../../navigation/routes';
+import type { Capabilities } from '../../ports/device';
+import { useItemDetail } from '../../queries/useAlbums';
+import { useActiveDestination } from '../../queries/useDestinations';
+import { useCapabilities, useCurrentTime } from '../../queries/useDevice';
+import { TextButton } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { getErrorMessage } from '../../ui/errorMessages';
+import { formatBytes, formatDateTime, formatDrivePath, formatVideoDuration } from '../../ui/format';
+import { IconTile } from '../../ui/Icon';
+import { ListRow } from '../../ui/ListRow';
+import { ListSection } from '../../ui/ListSection';
+import { Placeholder } from '../../ui/Placeholder';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { radii } from '../../ui/theme';
+import { Thumbnail } from '../../ui/Thumbnail';
+import { useLayout } from '../../ui/useLayout';
+import { MEDIA_TYPE_LABELS, RESOURCE_KIND_LABELS, STATUS_BADGES } from './itemLabels';
+
+function getStatusExplanation(item: ItemDetail, capabilities: Capabilities): string {
+  switch (item.status) {
+    case 'backedUp':
+      return 'Copied to your drive in full quality.';
+    case 'pending':
+      return item.files.length > 0
+        ? 'The next sync of this album checks for changes and copies what is missing.'
+        : 'Not backed up yet. The next sync of this album copies it.';
+    case 'failed':
+      return getErrorMessage(item.errorCode ?? 'unknown', capabilities);
+    case 'cloudOnly':
+      return getErrorMessage(item.errorCode ?? 'cloudOnly', capabilities);
+    case 'flagged':
+      return item.isOnPhone
+        ? 'It left this album, and is still on your phone.'
+        : 'No longer on your phone. The copy on your drive may be the only one.';
+  }
+}
+
+function FileRow({ file }: { file: ItemFile }) {
+  const destination = useActiveDestination();
+  const { relativePath, kind, byteSize, isDamaged } = file;
+  const nameIndex = relativePath.lastIndexOf('/') + 1;
+  return (
+    <ListRow
+      title={relativePath.slice(nameIndex)}
+      titleVariant="bodyStrong"
+      subtitle={`${RESOURCE_KIND_LABELS[kind]} · ${isDamaged ? 'Missing or damaged' : formatBytes(byteSize)}`}
+      subtitleColor={isDamaged ? 'danger' : 'secondaryText'}
+      leading={<IconTile icon={isDamaged ? FileX : File} tone={isDamaged ? 'danger' : 'neutral'} />}
+    >
+      {destination && (
+        <Text variant="caption" color="secondaryText" selectable>
+          {formatDrivePath(destination, relativePath.slice(0, nameIndex))}
+        </Text>
+      )}
+    </ListRow>
+  );
+}
+
+function ItemContent({ item, previewHeight }: { item: ItemDetail; previewHeight: number }) {
+  const capabilities = useCapabilities();
+  const currentTime = useCurrentTime();
+  const { assetId, isOnPhone, relativePath, creationDate, mediaType, durationMs, files } = item;
+  const { label, icon, tone } = STATUS_BADGES[item.status];
+  return (
+    <>
+      <Thumbnail
+        assetId={isOnPhone ? assetId : null}
+        relativePath={relativePath}
+        size={previewHeight}
+        radius={radii.card}
+        style={styles.preview}
+      />
+      <ListSection>
+        <ListRow
+          title={label}
+          titleVariant="headline"
+          subtitle={getStatusExplanation(item, capabilities)}
+          leading={<IconTile icon={icon} tone={tone} />}
+        />
+        <ListRow
+          title="Taken"
+          titleVariant="body"
+          trailing={
+            <Text color="secondaryText">
+              {creationDate === null ? 'No date' : formatDateTime(creationDate, currentTime)}
+            </Text>
+          }
+        />
+        {mediaType === 'video' && (
+          <ListRow
+            title="Length"
+            titleVariant="body"
+            trailing={<Text color="secondaryText">{formatVideoDuration(durationMs)}</Text>}
+          />
+        )}
+      </ListSection>
+      {files.length > 0 && (
+        <ListSection title="On your drive">
+          {files.map((file) => (
+            <FileRow key={file.relativePath} file={file} />
+          ))}
+        </ListSection>
+      )}
+    </>
+  );
+}
+
+export function ItemSheet({ navigation, route }: RootScreenProps<'ItemSheet'>) {
+  const item = useItemDetail(route.params.albumId, route.params.assetId);
+  const previewHeight = useLayout().isWide ? 380 : 280;
+  const title = item ? MEDIA_TYPE_LABELS[item.mediaType] : '';
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      title,
+      headerRight: () => (
+        <HeaderItem>
+          <TextButton
+            label="Done"
+            variant="headline"
+            onPress={() => {
+              navigation.goBack();
+            }}
+          />
+        </HeaderItem>
+      ),
+    });
+  }, [navigation, title]);
+  return (
+    <Screen>
+      {item === undefined && <Placeholder height={previewHeight} radius={radii.card} />}
+      {item === null && <EmptyState icon={ImageOff} tone="neutral" title="No longer in this album" />}
+      {item && <ItemContent item={item} previewHeight={previewHeight} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { width: '100%' },
+});

@@ -1,0 +1,153 @@
+import { LegendList } from '@legendapp/list/react-native';
+import Images from 'lucide-react-native/icons/images';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ALL_PHOTOS_ID } from '../../library/allPhotos';
+import type { AlbumSummary } from '../../library/types';
+import { useAlbums, useSetAlbumSelection } from '../../queries/useAlbums';
+import { useBackupStatus, useStatusRefresh } from '../../queries/useBackupStatus';
+import { usePermission } from '../../queries/usePermission';
+import { TextButton } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { EmptyState } from '../../ui/EmptyState';
+import { formatBytes, formatCount, formatQuantity } from '../../ui/format';
+import { ListSection, SectionTitle, Separator } from '../../ui/ListSection';
+import { PermissionNotice } from '../../ui/PermissionNotice';
+import { ScreenFrame, ScreenTitle, useContentStyle } from '../../ui/Screen';
+import { spacing } from '../../ui/theme';
+import { ALBUM_ROW_HEIGHT, AlbumRow, AlbumRowPlaceholder } from './AlbumRow';
+import { matchesSearch } from './albumSearch';
+import { SearchField } from './SearchField';
+
+function SelectAllButton({ albums }: { albums: AlbumSummary[] }) {
+  const setAlbumSelection = useSetAlbumSelection();
+  const isEverySelected = albums.every(({ isEnabled }) => isEnabled);
+  return (
+    <TextButton
+      label={isEverySelected ? 'Deselect all' : 'Select all'}
+      onPress={() => {
+        setAlbumSelection({ albumIds: albums.map(({ id }) => id), isEnabled: !isEverySelected });
+      }}
+    />
+  );
+}
+
+function AllPhotosSection({
+  allPhotos,
+  selectedAlbums,
+}: {
+  allPhotos: AlbumSummary;
+  selectedAlbums: AlbumSummary[];
+}) {
+  const duplicateByteCount = selectedAlbums.reduce((sum, album) => sum + album.estimatedByteCount, 0);
+  const duplicateNote = `Photos in the albums you selected are stored twice, which takes about ${formatBytes(duplicateByteCount)} more.`;
+  return (
+    <ListSection footnote={allPhotos.isEnabled && duplicateByteCount > 0 ? duplicateNote : undefined}>
+      <AlbumRow album={allPhotos} />
+    </ListSection>
+  );
+}
+
+function NoAlbums() {
+  const permission = usePermission();
+  const hasScanned = useBackupStatus()?.hasScanned;
+  // Without full access the phone may have albums that the app cannot see; PermissionNotice says so.
+  if (permission !== 'full' && permission !== 'redacted') return null;
+  if (!hasScanned) return <AlbumsPlaceholder />;
+  return <EmptyState icon={Images} title="No albums yet — All Photos is still available." />;
+}
+
+function AlbumsPlaceholder() {
+  return (
+    <View accessible role="progressbar" aria-label="Loading albums">
+      <ListSection>
+        {Array.from({ length: 6 }, (_, index) => (
+          <AlbumRowPlaceholder key={index} />
+        ))}
+      </ListSection>
+    </View>
+  );
+}
+
+export function AlbumsScreen() {
+  const albums = useAlbums();
+  const { isRefreshing, onRefresh } = useStatusRefresh();
+  const contentStyle = useContentStyle();
+  const [searchText, setSearchText] = useState('');
+
+  const isSearching = searchText.trim() !== '';
+  const allPhotos = albums?.find(({ id }) => id === ALL_PHOTOS_ID);
+  const userAlbums = albums?.filter(({ id }) => id !== ALL_PHOTOS_ID) ?? [];
+  const selectedAlbums = userAlbums.filter(({ isEnabled }) => isEnabled);
+  const listedAlbums = isSearching
+    ? (albums ?? []).filter(({ title }) => matchesSearch(title, searchText))
+    : userAlbums;
+  const listTitle = isSearching
+    ? formatQuantity(listedAlbums.length, 'result')
+    : `My albums · ${formatCount(selectedAlbums.length)} of ${formatCount(userAlbums.length)} selected`;
+
+  function renderEmptyList() {
+    if (albums === undefined) return <AlbumsPlaceholder />;
+    if (!isSearching) return <NoAlbums />;
+    return (
+      <EmptyState
+        icon={SearchX}
+        tone="neutral"
+        title="No albums found"
+        message={`No album name contains "${searchText.trim()}".`}
+      />
+    );
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <ScreenTitle
+        title="Albums"
+        accessory={listedAlbums.length > 0 && <SelectAllButton albums={listedAlbums} />}
+      />
+      <SearchField searchText={searchText} onChange={setSearchText} />
+      {!isSearching && <PermissionNotice />}
+      {!isSearching && allPhotos && (
+        <AllPhotosSection allPhotos={allPhotos} selectedAlbums={selectedAlbums} />
+      )}
+      {listedAlbums.length > 0 && <SectionTitle>{listTitle}</SectionTitle>}
+    </View>
+  );
+
+  return (
+    <ScreenFrame kind="tab">
+      <LegendList
+        data={listedAlbums}
+        extraData={listedAlbums.length}
+        keyExtractor={({ id }) => id}
+        estimatedItemSize={ALBUM_ROW_HEIGHT}
+        recycleItems={false}
+        renderItem={({ item, index }) => (
+          <Card
+            isFlush
+            style={[index > 0 && styles.joinedAbove, index < listedAlbums.length - 1 && styles.joinedBelow]}
+          >
+            {index > 0 && <Separator />}
+            <AlbumRow album={item} />
+          </Card>
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={renderEmptyList()}
+        contentContainerStyle={contentStyle}
+        style={styles.list}
+        refreshing={isRefreshing}
+        onRefresh={onRefresh}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  header: { gap: spacing.md, paddingBottom: spacing.sm },
+  joinedAbove: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  joinedBelow: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+});
