@@ -1,0 +1,93 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+import { StyleSheet, View } from 'react-native';
+import { useCapabilities } from '../../queries/useDevice';
+import { useFlaggedItem } from '../../queries/useFlagged';
+import { Button, IconButton } from '../../ui/Button';
+import { getErrorMessage } from '../../ui/errorMessages';
+import { Placeholder } from '../../ui/Placeholder';
+import { Text } from '../../ui/Text';
+import { radii, spacing } from '../../ui/theme';
+import { Thumbnail } from '../../ui/Thumbnail';
+import { useLayout } from '../../ui/useLayout';
+import { createItemConfirmation } from './deletionConfirmations';
+import type { FlaggedActions } from './useFlaggedActions';
+
+const THUMBNAIL_SIZE = 52;
+export const ITEM_ROW_HEIGHT = THUMBNAIL_SIZE + 2 * 10;
+
+interface FlaggedItemRowProps {
+  groupId: number;
+  index: number;
+  actions: FlaggedActions;
+}
+
+export function FlaggedItemRow({ groupId, index, actions }: FlaggedItemRowProps) {
+  const item = useFlaggedItem(groupId, index);
+  const capabilities = useCapabilities();
+  const { isCompact } = useLayout();
+
+  if (item === undefined) {
+    return (
+      <View style={[styles.row, styles.description]}>
+        <Placeholder width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} radius={radii.cover} />
+        <Placeholder width="40%" height={14} />
+      </View>
+    );
+  }
+
+  const selection = { scope: 'item', itemId: item.id } as const;
+  return (
+    <View style={styles.row}>
+      <View style={!isCompact && styles.line}>
+        <View style={[styles.description, !isCompact && styles.flexible]}>
+          <Thumbnail
+            assetId={item.isOnPhone ? item.assetId : null}
+            relativePath={item.relativePath}
+            size={THUMBNAIL_SIZE}
+          />
+          <View style={styles.flexible}>
+            <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
+              {item.fileName}
+            </Text>
+            <Text variant="caption" color={item.isOnPhone ? 'secondaryText' : 'warning'}>
+              {item.isOnPhone ? 'Still on your phone' : 'No longer on your phone'}
+            </Text>
+          </View>
+        </View>
+        <View style={styles.buttons}>
+          <Button
+            label="Keep"
+            accessibilityLabel={`Keep ${item.fileName}`}
+            variant="secondary"
+            size="small"
+            onPress={() => {
+              actions.keepItems(selection);
+            }}
+          />
+          <IconButton
+            label={`Delete from drive: ${item.fileName}`}
+            icon={Trash}
+            color="danger"
+            onPress={() => {
+              actions.deleteItems(selection, createItemConfirmation(item));
+            }}
+          />
+        </View>
+      </View>
+      {item.errorCode !== null && (
+        <Text variant="caption" color="danger" style={styles.error}>
+          {`Not deleted. ${getErrorMessage(item.errorCode, capabilities)}`}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingStart: spacing.lg, paddingEnd: spacing.xs, paddingVertical: 10 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  description: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  flexible: { flex: 1 },
+  buttons: { flexDirection: 'row', justifyContent: 'flex-end' },
+  error: { paddingTop: spacing.sm, paddingEnd: spacing.md },
+});

@@ -1,0 +1,42 @@
+import Check from 'lucide-react-native/icons/check';
+import { StyleSheet, View } from 'react-native';
+import { useBackupStatus } from '../../queries/useBackupStatus';
+import { useCapabilities } from '../../queries/useDevice';
+import { Icon } from '../../ui/Icon';
+import { PhotoStack } from '../../ui/illustrations/PhotoStack';
+import { StatusHero, useIllustrationHeight } from '../../ui/StatusHero';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/theme';
+
+export function PaywallPitch() {
+  const { hasDesktopEdition } = useCapabilities();
+  const previewAssetIds = useBackupStatus()?.previewAssetIds;
+  const photoHeight = useIllustrationHeight(120);
+  const benefits = [
+    'Unlimited backups to your own drives',
+    'Auto-sync and deep compare',
+    hasDesktopEdition ? 'One purchase for phone and desktop' : 'Drive checks and cleanup',
+  ];
+  return (
+    <View style={styles.pitch}>
+      <StatusHero
+        illustration={<PhotoStack assetIds={previewAssetIds} height={photoHeight} />}
+        title="Keep backing up with Pro"
+      />
+      <View style={styles.benefits}>
+        {benefits.map((benefit) => (
+          <View key={benefit} style={styles.benefit}>
+            <Icon icon={Check} color="success" size={18} strokeWidth={2.6} />
+            <Text>{benefit}</Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pitch: { gap: spacing.sm, paddingBottom: spacing.xs },
+  benefits: { alignSelf: 'center', maxWidth: '100%', gap: spacing.sm },
+  benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,19 @@
+import { useRunEndListener } from '../../queries/useRunEndListener';
+import type { SyncRun } from '../../sync/types';
+import { showToast } from '../../ui/toast';
+import { getRunHeadline, RUN_KIND_NAMES } from '../sync-report/describeRun';
+
+function showRunToast(run: SyncRun): void {
+  const { title, tone } = getRunHeadline(run);
+  const kindName = RUN_KIND_NAMES[run.kind];
+  if (tone === 'success') showToast({ tone, title: `${kindName} complete` });
+  else if (run.state === 'completed' && tone === 'warning')
+    showToast({ tone, title: `${kindName} needs attention` });
+  else showToast({ tone, title });
+}
+
+/** Reports the end of a run on whichever screen is open. */
+export function SyncToasts() {
+  useRunEndListener(showRunToast);
+  return null;
+}

@@ -1,0 +1,75 @@
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import { useRootNavigation } from '../../navigation/routes';
+import type { ErrorCode } from '../../ports/errors';
+import { useRunActions } from '../../queries/useRunActions';
+import { useOpenFileBrowser } from '../../queries/useRuns';
+import type { RunReport } from '../../sync/types';
+import { Button, type Action } from '../../ui/Button';
+
+const FAT32_ERROR_CODES: ErrorCode[] = ['fileTooLarge', 'directoryFull'];
+/** The same run on the same drive would fail with these again. */
+const PERMANENT_ERROR_CODES: ErrorCode[] = [...FAT32_ERROR_CODES, 'fileDamaged', 'invalidPath'];
+
+function useNextRunAction({ run, failures }: RunReport): Action | null {
+  const { startRun, resumeRun, downloadCloudOriginals } = useRunActions();
+  const { kind, albumId } = run;
+
+  if (run.state === 'paused' || run.state === 'interrupted') {
+    return {
+      label: 'Resume',
+      onPress: () => {
+        resumeRun(run.id);
+      },
+    };
+  }
+  if (run.cloudOnlyCount > 0 && !run.wasOffline) {
+    return {
+      label: 'Download originals from iCloud',
+      onPress: () => {
+        downloadCloudOriginals(albumId);
+      },
+    };
+  }
+  const hasTemporaryFailure = failures.some(({ errorCode }) => !PERMANENT_ERROR_CODES.includes(errorCode));
+  if (run.state === 'failed' || run.wasOffline || run.pendingCount > 0 || hasTemporaryFailure) {
+    const trigger = albumId === null ? 'manual' : 'album';
+    return {
+      label: 'Try again',
+      onPress: () => {
+        startRun({ kind, trigger, albumId });
+      },
+    };
+  }
+  return null;
+}
+
+interface ReportActionsProps {
+  report: RunReport;
+  /** Only the latest run can be resumed or tried again. */
+  isLatest: boolean;
+  isDriveConnected: boolean;
+}
+
+export function ReportActions({ report, isLatest, isDriveConnected }: ReportActionsProps) {
+  const navigation = useRootNavigation();
+  const openFileBrowser = useOpenFileBrowser();
+  const nextRunAction = useNextRunAction(report);
+  const needsExfat = report.failures.some(({ errorCode }) => FAT32_ERROR_CODES.includes(errorCode));
+  return (
+    <>
+      {isLatest && nextRunAction && <Button {...nextRunAction} />}
+      {needsExfat && (
+        <Button
+          label="How to format a drive as exFAT"
+          variant="secondary"
+          onPress={() => {
+            navigation.navigate('Help', { topic: 'drives' });
+          }}
+        />
+      )}
+      {isDriveConnected && !needsExfat && (
+        <Button label="Show in Files" variant="secondary" icon={FolderOpen} onPress={openFileBrowser} />
+      )}
+    </>
+  );
+}
