@@ -1,3 +1,4 @@
+import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import { App } from './src/App';
@@ -6,7 +7,7 @@ import { createPlatformServices } from './src/platform/createPlatformServices';
 const services = createPlatformServices();
 
 function PhoneApp() {
-  return <App services={services} />;
+  return createElement(App, { services });
 }
 
 AppRegistry.registerComponent(appName, () => PhoneApp);

@@ -1,6 +1,6 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type OverlayOptions, type Sharp } from 'sharp';
 
 const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 const IOS_DIRECTORY = 'ios/PhotoBackupUsb/Images.xcassets';
@@ -21,7 +21,7 @@ function loadLayer(name: 'background' | 'foreground' | 'monochrome'): Sharp {
 }
 
 /** sharp resizes before it composites, so the composite is rendered first. */
-async function addOverlay(image: Sharp, overlay: sharp.OverlayOptions): Promise<Sharp> {
+async function addOverlay(image: Sharp, overlay: OverlayOptions): Promise<Sharp> {
   return sharp(await image.composite([overlay]).png().toBuffer());
 }
 

@@ -3,6 +3,7 @@ import { AppError } from '../ports/errors';
 import type { SqlDriver } from '../ports/sqlDriver';
 import { createDatabase, selectValue, type Database } from './database';
 import { MIGRATIONS } from './migrations';
+import { TEMPORARY_SCHEMA } from './temporarySchema';
 
 export async function openDatabase(sqlDriver: SqlDriver): Promise<Database> {
   const database = createDatabase(sqlDriver);
@@ -10,7 +11,10 @@ export async function openDatabase(sqlDriver: SqlDriver): Promise<Database> {
   // A power loss can undo the last commits. The next sync links the files that they recorded.
   await database.executeSql('PRAGMA synchronous = NORMAL');
   await database.executeSql('PRAGMA foreign_keys = ON');
+  // Android has no directory for SQLite's temporary files.
+  await database.executeSql('PRAGMA temp_store = MEMORY');
   await applyMigrations(database);
+  for (const statement of TEMPORARY_SCHEMA) await database.executeSql(statement);
   return database;
 }
 

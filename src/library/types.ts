@@ -1,6 +1,8 @@
 import type { ErrorCode } from '../ports/errors';
 import type { MediaType, ResourceKind } from '../ports/photoLibrary';
 
+export type { FlaggedSelection } from '../database/flagRepository';
+
 /** Counts distinct assets, on the active destination. Every selected asset is in exactly one status count. */
 export interface BackupStatus {
   hasScanned: boolean;
@@ -99,5 +101,3 @@ export interface FlaggedGroup {
   offPhoneItemCount: number;
 }
 
-export type FlaggedSelection =
-  { scope: 'item'; itemId: number } | { scope: 'group'; groupId: number } | { scope: 'all' };

@@ -4,7 +4,7 @@ import type { Application } from '../../src/application/types';
 import type { Settings } from '../../src/database/settingsRepository';
 import type { Destination } from '../../src/destination/types';
 import type { RunRequest, SyncRun, SyncSnapshot } from '../../src/sync/types';
-import type { AppProcess } from './appProcess';
+import type { AppProcess } from '../../dev/fakes/appProcess';
 import { TestPhone, type TestPhoneOptions } from './testPhone';
 
 export interface TestAppOptions extends TestPhoneOptions {

@@ -7,7 +7,7 @@ import {
 import type { FakeVolume, VolumeOptions } from '../../dev/fakes/drive/fakeVolume';
 import type { AssetData } from '../../dev/fakes/library/libraryData';
 import type { PhotoPermission } from '../../src/ports/photoLibrary';
-import { AppProcess } from './appProcess';
+import { AppProcess } from '../../dev/fakes/appProcess';
 import { addCleanupTask, createTemporaryDirectory } from './cleanup';
 import { DriveFiles } from './driveFiles';
 

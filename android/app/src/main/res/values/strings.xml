@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">PhotoBackupUsb</string>
+    <string name="app_name">Photo Backup</string>
 </resources>

@@ -1,5 +1,5 @@
-import type { FakeServices } from '../../dev/fakes/createFakeServices';
-import { createUnsettledPromise } from '../../dev/fakes/deferred';
+import type { FakeServices } from './createFakeServices';
+import { createUnsettledPromise } from './deferred';
 import type { Services } from '../../src/ports/services';
 
 export interface PortCall {
