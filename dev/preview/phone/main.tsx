@@ -1,0 +1,18 @@
+import { App } from '../../../src/App';
+import { openSession, parsePhoneRequest } from '../pageSession';
+import { renderPage } from '../renderPage';
+import { createPreviewServices } from './createPreviewServices';
+import { playScenario } from './playScenario';
+import { showNotice } from './systemPrompts';
+
+async function offerRelaunch(): Promise<void> {
+  await showNotice('The app is open in another tab', 'Continue to launch it here again.');
+  location.reload();
+}
+
+await renderPage(async () => {
+  const session = await openSession(parsePhoneRequest(new URLSearchParams(location.search)));
+  session.events.processEnd.subscribe(() => void offerRelaunch());
+  void playScenario(session, await session.server.launchApp());
+  return <App services={createPreviewServices(session)} />;
+});

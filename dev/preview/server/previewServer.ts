@@ -1,0 +1,87 @@
+import { EventEmitter } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import {
+  createServer,
+  type Plugin,
+  type ServerOptions,
+  type ViteDevServer,
+  type WebSocketClient,
+} from 'vite';
+import { ensureSampleLibrary } from '../../sample-library/ensureSampleLibrary';
+import { CHANNEL_NAMES } from '../rpc';
+import { PageConnection } from './pageConnection';
+import type { PreviewDirectories } from './phoneEnvironment';
+import { PhoneRegistry } from './phoneRegistry';
+import { createThumbnailServer, THUMBNAIL_ROUTE } from './thumbnailServer';
+
+export const PROJECT_DIRECTORY = path.join(__dirname, '../../..');
+export const DEFAULT_DATA_DIRECTORY = path.join(PROJECT_DIRECTORY, '.dev-data');
+
+interface PreviewServer {
+  url: string;
+  close: () => Promise<void>;
+}
+
+/** Gives each client of Vite's WebSocket a `PageConnection`, and routes its messages there. */
+function acceptPages({ ws }: ViteDevServer, registry: PhoneRegistry): void {
+  const inboxes = new WeakMap<WebSocketClient, EventEmitter>();
+
+  function createInbox(client: WebSocketClient): EventEmitter {
+    const inbox = new EventEmitter();
+    const connection = new PageConnection(
+      {
+        send: (channelName, message) => {
+          client.send(channelName, message);
+        },
+        on: (channelName, listener) => inbox.on(channelName, listener),
+      },
+      registry,
+    );
+    client.socket.on('close', () => void connection.close());
+    inboxes.set(client, inbox);
+    return inbox;
+  }
+
+  for (const channelName of CHANNEL_NAMES) {
+    ws.on(channelName, (message: unknown, client: WebSocketClient) => {
+      (inboxes.get(client) ?? createInbox(client)).emit(channelName, message);
+    });
+  }
+}
+
+export async function startPreviewServer(
+  directories: PreviewDirectories,
+  serverOptions: ServerOptions,
+): Promise<PreviewServer> {
+  const sampleLibraryDirectory = path.join(directories.dataDirectory, 'sample-library');
+  await ensureSampleLibrary(sampleLibraryDirectory);
+
+  const temporaryDirectory = mkdtempSync(path.join(os.tmpdir(), 'photo-backup-preview-'));
+  process.once('exit', () => {
+    rmSync(temporaryDirectory, { recursive: true, force: true, maxRetries: 3 });
+  });
+  const { createThumbnailUri, serveThumbnail } = createThumbnailServer();
+  const environment = { ...directories, sampleLibraryDirectory, temporaryDirectory, createThumbnailUri };
+  const fakesPlugin: Plugin = {
+    name: 'fakes',
+    configureServer(server) {
+      server.middlewares.use(THUMBNAIL_ROUTE, (request, response) => void serveThumbnail(request, response));
+      acceptPages(server, new PhoneRegistry(environment));
+    },
+  };
+
+  const server = await createServer({
+    configFile: path.join(PROJECT_DIRECTORY, 'vite.config.mts'),
+    // Servers that run at the same time would replace each other's bundled dependencies.
+    cacheDir: path.join(temporaryDirectory, 'node_modules/.vite'),
+    logLevel: 'warn',
+    plugins: [fakesPlugin],
+    server: serverOptions,
+  });
+  await server.listen();
+  const url = server.resolvedUrls?.local[0];
+  if (url === undefined) throw new Error('Vite reported no local URL after listen');
+  return { url, close: () => server.close() };
+}
