@@ -68,10 +68,12 @@ export function RootNavigator() {
             <Stack.Screen name="Flagged" component={FlaggedScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
             <Stack.Screen name="Help" component={HelpScreen} />
-            <Stack.Group screenOptions={{ presentation: 'modal' }}>
-              <Stack.Screen name="ItemSheet" component={ItemSheet} />
-              <Stack.Screen name="Paywall" component={PaywallScreen} options={{ headerShown: false }} />
-            </Stack.Group>
+            <Stack.Screen name="ItemSheet" component={ItemSheet} options={{ presentation: 'modal' }} />
+            <Stack.Screen
+              name="Paywall"
+              component={PaywallScreen}
+              options={{ presentation: 'fullScreenModal', headerShown: false }}
+            />
           </>
         ) : (
           <>

@@ -14,7 +14,7 @@ import { spacing } from './theme';
 export function PermissionNotice() {
   const permission = usePermission();
   const openSystemSettings = useOpenSystemSettings();
-  const { mutate: requestPermission } = useRequestPermission();
+  const { mutate: requestPermission, isSuccess: hasAsked } = useRequestPermission();
   const settingsAction = { label: 'Open system settings', onPress: openSystemSettings };
 
   switch (permission) {
@@ -37,8 +37,9 @@ export function PermissionNotice() {
           icon={MapPinOff}
           tone="warning"
           title="Copies would lose their locations"
-          message="Your phone hides where photos were taken, so the app won't copy them. Turn photo access off and on again."
-          action={settingsAction}
+          message="Your phone hides where photos were taken, so the app can't make exact copies until you allow it."
+          // Android stops showing its prompt after a refusal.
+          action={hasAsked ? settingsAction : { label: 'Allow photo locations', onPress: requestPermission }}
         />
       );
     case 'denied':

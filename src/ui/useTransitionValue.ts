@@ -9,7 +9,7 @@ async function startTransition(value: Animated.Value, toValue: number): Promise<
   Animated.timing(value, {
     toValue,
     duration: isReduceMotionEnabled ? 0 : TRANSITION_DURATION_MS,
-    easing: Easing.out(Easing.quad),
+    easing: Easing.bezier(0.2, 0, 0.2, 1),
     useNativeDriver: HAS_NATIVE_DRIVER,
   }).start();
 }

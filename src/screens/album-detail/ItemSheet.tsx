@@ -1,16 +1,14 @@
 import File from 'lucide-react-native/icons/file';
 import FileX from 'lucide-react-native/icons/file-x';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useLayoutEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ItemDetail, ItemFile } from '../../library/types';
-import { HeaderItem } from '../../navigation/HeaderItem';
 import type { RootScreenProps } from '../../navigation/routes';
+import { useDismissButton } from '../../navigation/useDismissButton';
 import type { Capabilities } from '../../ports/device';
 import { useItemDetail } from '../../queries/useAlbums';
 import { useActiveDestination } from '../../queries/useDestinations';
 import { useCapabilities, useCurrentTime } from '../../queries/useDevice';
-import { TextButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { getErrorMessage } from '../../ui/errorMessages';
 import { formatBytes, formatDateTime, formatDrivePath, formatVideoDuration } from '../../ui/format';
@@ -114,26 +112,10 @@ function ItemContent({ item, previewHeight }: { item: ItemDetail; previewHeight:
   );
 }
 
-export function ItemSheet({ navigation, route }: RootScreenProps<'ItemSheet'>) {
+export function ItemSheet({ route }: RootScreenProps<'ItemSheet'>) {
   const item = useItemDetail(route.params.albumId, route.params.assetId);
   const previewHeight = useLayout().isWide ? 380 : 280;
-  const title = item ? MEDIA_TYPE_LABELS[item.mediaType] : '';
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      title,
-      headerRight: () => (
-        <HeaderItem>
-          <TextButton
-            label="Done"
-            variant="headline"
-            onPress={() => {
-              navigation.goBack();
-            }}
-          />
-        </HeaderItem>
-      ),
-    });
-  }, [navigation, title]);
+  useDismissButton('Done', item ? MEDIA_TYPE_LABELS[item.mediaType] : '');
   return (
     <Screen>
       {item === undefined && <Placeholder height={previewHeight} radius={radii.card} />}

@@ -9,10 +9,10 @@ import { useAlbums, useSetAlbumSelection } from '../../queries/useAlbums';
 import { useBackupStatus, useStatusRefresh } from '../../queries/useBackupStatus';
 import { usePermission } from '../../queries/usePermission';
 import { TextButton } from '../../ui/Button';
-import { Card } from '../../ui/Card';
+import { CardRow } from '../../ui/CardRow';
 import { EmptyState } from '../../ui/EmptyState';
 import { formatBytes, formatCount, formatQuantity } from '../../ui/format';
-import { ListSection, SectionTitle, Separator } from '../../ui/ListSection';
+import { ListSection, SectionTitle } from '../../ui/ListSection';
 import { PermissionNotice } from '../../ui/PermissionNotice';
 import { ScreenFrame, ScreenTitle, useContentStyle } from '../../ui/Screen';
 import { spacing } from '../../ui/theme';
@@ -124,13 +124,9 @@ export function AlbumsScreen() {
         estimatedItemSize={ALBUM_ROW_HEIGHT}
         recycleItems={false}
         renderItem={({ item, index }) => (
-          <Card
-            isFlush
-            style={[index > 0 && styles.joinedAbove, index < listedAlbums.length - 1 && styles.joinedBelow]}
-          >
-            {index > 0 && <Separator />}
+          <CardRow isFirst={index === 0} isLast={index === listedAlbums.length - 1}>
             <AlbumRow album={item} />
-          </Card>
+          </CardRow>
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={renderEmptyList()}
@@ -148,6 +144,4 @@ export function AlbumsScreen() {
 const styles = StyleSheet.create({
   list: { flex: 1 },
   header: { gap: spacing.md, paddingBottom: spacing.sm },
-  joinedAbove: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  joinedBelow: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
 });

@@ -5,7 +5,8 @@ import { Button } from '../../ui/Button';
 import { formatDrivePath } from '../../ui/format';
 import { Headline } from '../../ui/Headline';
 import { PhotosOnDrive } from '../../ui/illustrations/DriveIllustration';
-import { IntroScreen, useIllustrationHeight } from '../../ui/IntroScreen';
+import { IntroScreen } from '../../ui/IntroScreen';
+import { useIllustrationHeight } from '../../ui/StatusHero';
 import { StepList, type Step } from '../../ui/StepList';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 

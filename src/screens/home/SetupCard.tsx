@@ -8,7 +8,7 @@ import { Footnote } from '../../ui/Footnote';
 import { formatAssetCount } from '../../ui/format';
 import { Headline } from '../../ui/Headline';
 import { PhotosOnDrive } from '../../ui/illustrations/DriveIllustration';
-import { useIllustrationHeight } from '../../ui/IntroScreen';
+import { useIllustrationHeight } from '../../ui/StatusHero';
 import { spacing } from '../../ui/theme';
 
 /** Home before a destination is chosen. */

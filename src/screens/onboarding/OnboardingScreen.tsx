@@ -9,7 +9,8 @@ import { Footnote } from '../../ui/Footnote';
 import { formatQuantity } from '../../ui/format';
 import { Headline } from '../../ui/Headline';
 import { PhotosOnDrive } from '../../ui/illustrations/DriveIllustration';
-import { IntroScreen, useIllustrationHeight } from '../../ui/IntroScreen';
+import { IntroScreen } from '../../ui/IntroScreen';
+import { useIllustrationHeight } from '../../ui/StatusHero';
 import { StepList, type Step } from '../../ui/StepList';
 import { useLayout } from '../../ui/useLayout';
 

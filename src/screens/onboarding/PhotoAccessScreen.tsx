@@ -10,7 +10,8 @@ import { formatAssetCount } from '../../ui/format';
 import { Headline } from '../../ui/Headline';
 import { IconDisc } from '../../ui/Icon';
 import { PhotoStack } from '../../ui/illustrations/PhotoStack';
-import { IntroScreen, useIllustrationHeight } from '../../ui/IntroScreen';
+import { IntroScreen } from '../../ui/IntroScreen';
+import { useIllustrationHeight } from '../../ui/StatusHero';
 import { PermissionNotice } from '../../ui/PermissionNotice';
 import { StepList, type Step } from '../../ui/StepList';
 

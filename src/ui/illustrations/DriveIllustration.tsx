@@ -26,8 +26,7 @@ export function DriveIllustration({ width, light }: DriveIllustrationProps) {
         </Defs>
         <Rect width={150} height={90} rx={21} fill={`url(#${gradientId})`} />
         <Rect
-          x={0.5}
-          y={0.5}
+          transform="translate(0.5 0.5)"
           width={149}
           height={89}
           rx={20.5}
@@ -80,8 +79,8 @@ export function UnpluggedDrive({ light = 'warning' }: { light?: DriveLight }) {
           </LinearGradient>
         </Defs>
         <Path d="M0 122C42 122 28 68 70 68" fill="none" stroke={`url(#${gradientId})`} strokeWidth={7} />
-        <Rect x={98} y={60} width={20} height={16} rx={5} fill="#B9C0CC" />
-        <Rect x={64} y={55} width={40} height={26} rx={8} fill="#4A556E" />
+        <Rect transform="translate(98 60)" width={20} height={16} rx={5} fill="#B9C0CC" />
+        <Rect transform="translate(64 55)" width={40} height={26} rx={8} fill="#4A556E" />
       </Svg>
       <View style={styles.tilted}>
         <DriveIllustration width={144} light={light} />

@@ -1,0 +1,145 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import type { PortInterceptor } from '../../dev/fakes/appProcess';
+import { createLivePhoto, createPhoto, createPhotos } from '../support/assets';
+import type { TestApp } from '../support/testApp';
+import { createOnboardedApp, layOutLists, openTab, pressButton, renderApp } from './renderApp';
+
+async function openAlbum(app: TestApp, title: string, interceptor?: PortInterceptor): Promise<void> {
+  await renderApp(app, interceptor);
+  await openTab('Albums');
+  await screen.findByText('Year/Month folders');
+  layOutLists();
+  await pressButton(new RegExp(`^${title}`));
+  await screen.findByText('Export path');
+  layOutLists();
+}
+
+async function selectFilter(name: string): Promise<void> {
+  await userEvent.press(await screen.findByRole('radio', { name }));
+}
+
+/** Trip has one item of each status. */
+async function createAppWithEveryStatus(): Promise<TestApp> {
+  const photos = ['DONE', 'BROKEN', 'REMOVED'].map((id) => createPhoto(id));
+  const app = await createOnboardedApp({
+    albums: { Trip: [...photos, createPhoto('CLOUD', { isCloudOnly: true })] },
+  });
+  const { photoLibrary } = app.fakes;
+  photoLibrary.reader.failNextRead('BROKEN', 'photo');
+  await app.runSync();
+  photoLibrary.removeFromAlbum('Trip', ['REMOVED']);
+  photoLibrary.reader.failNextRead('BROKEN', 'photo');
+  await app.runSync();
+  photoLibrary.addAssets([createPhoto('NEW')], 'Trip');
+  await app.application.refreshStatus();
+  return app;
+}
+
+test.each([
+  ['Trip', 'USB DRIVE/Trip_ 2024/'],
+  ['All Photos', 'USB DRIVE/All Photos/YYYY/MM/'],
+])('previews the export path of %s', async (title, expectedPath) => {
+  await openAlbum(await createOnboardedApp({ albums: { 'Trip: 2024': createPhotos(1) } }), title);
+
+  expect(await screen.findByText(expectedPath)).toBeOnTheScreen();
+});
+
+test('labels each cell with its status', async () => {
+  await openAlbum(await createAppWithEveryStatus(), 'Trip');
+
+  for (const status of ['Backed up', 'Pending', 'Failed', 'In iCloud', 'Flagged']) {
+    expect(await screen.findByRole('button', { name: `Photo, Jun 15, 2024, ${status}` })).toBeOnTheScreen();
+  }
+});
+
+test('a filter keeps only the items of its status', async () => {
+  await openAlbum(await createAppWithEveryStatus(), 'Trip');
+
+  await selectFilter('Failed 1');
+
+  expect(await screen.findByRole('button', { name: /^Photo,/ })).toHaveAccessibleName(/Failed$/);
+});
+
+test('says when a filter has no item', async () => {
+  await openAlbum(await createOnboardedApp({ albums: { Trip: createPhotos(1) } }), 'Trip');
+
+  await selectFilter('Failed 0');
+
+  expect(await screen.findByText('Nothing failed')).toBeOnTheScreen();
+});
+
+test('says when the album is empty', async () => {
+  await openAlbum(await createOnboardedApp({ albums: { Trip: [] } }), 'Trip');
+
+  expect(await screen.findByText('This album is empty')).toBeOnTheScreen();
+});
+
+test('says when the album is deleted while it is open', async () => {
+  const app = await createOnboardedApp({ albums: { Trip: createPhotos(1) } });
+  await openAlbum(app, 'Trip');
+
+  app.fakes.photoLibrary.deleteAlbum('Trip');
+
+  expect(await screen.findByText('This album is no longer available')).toBeOnTheScreen();
+});
+
+test('mounts few cells and loads few rows of a large album', async () => {
+  const app = await createOnboardedApp({ albums: { Trip: createPhotos(5000) } });
+  let maxRowCount = 0;
+
+  await openAlbum(app, 'Trip', async ({ methodName }, proceed) => {
+    const result = await proceed();
+    if (methodName === 'executeSql' && Array.isArray(result))
+      maxRowCount = Math.max(maxRowCount, result.length);
+    return result;
+  });
+
+  expect((await screen.findAllByRole('button', { name: /^Photo,/ })).length).toBeLessThan(100);
+  expect(maxRowCount).toBeLessThanOrEqual(100);
+});
+
+test('Sync this album copies that album alone, even when it is not selected', async () => {
+  const app = await createOnboardedApp({
+    albums: { Trip: [createPhoto('IMG_1')], Other: [createPhoto('IMG_2')] },
+    selectedAlbumIds: ['Other'],
+  });
+  await openAlbum(app, 'Trip');
+
+  await pressButton('Sync this album');
+  await screen.findByRole('button', { name: 'Done' });
+
+  expect(app.files.listFiles()).toEqual(['Trip/IMG_1.HEIC']);
+});
+
+test('stays browsable after the trial, and says what needs Pro', async () => {
+  const app = await createOnboardedApp({ albums: { Trip: createPhotos(1) } });
+  await app.runSync();
+  app.fakes.device.advanceClockByDays(8);
+
+  await openAlbum(app, 'Trip');
+
+  expect(await screen.findByText('Syncing and deep compare need Pro.')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /Backed up$/ })).toBeOnTheScreen();
+});
+
+describe('item sheet', () => {
+  test('lists each file with its directory on the drive', async () => {
+    const app = await createOnboardedApp({ albums: { Trip: [createLivePhoto('IMG_1')] } });
+    await app.runSync();
+    await openAlbum(app, 'Trip');
+
+    await pressButton(/^Live Photo,/);
+
+    expect(await screen.findByText('IMG_1.HEIC')).toBeOnTheScreen();
+    expect(screen.getByText('IMG_1.MOV')).toBeOnTheScreen();
+    expect(await screen.findAllByText('USB DRIVE/Trip/')).toHaveLength(2);
+  });
+
+  test('says why an item failed', async () => {
+    await openAlbum(await createAppWithEveryStatus(), 'Trip');
+
+    await pressButton(/^Photo,.*Failed$/);
+
+    expect(await screen.findByText(/couldn't read this photo or video/)).toBeOnTheScreen();
+  });
+});
