@@ -4,20 +4,29 @@ import { spacing } from './theme';
 
 interface HeadlineProps {
   title: string;
-  message: string;
+  message?: string;
+  /** Limits each text, so that nothing below moves when it changes. */
+  numberOfLines?: number;
   variant?: 'largeTitle' | 'title';
 }
 
 /** The centred title and sentence below an illustration. */
-export function Headline({ title, message, variant = 'title' }: HeadlineProps) {
+export function Headline({ title, message, numberOfLines, variant = 'title' }: HeadlineProps) {
   return (
     <View style={styles.headline}>
-      <Text role="heading" variant={variant} align="center">
+      <Text role="heading" variant={variant} align="center" numberOfLines={numberOfLines}>
         {title}
       </Text>
-      <Text variant={variant === 'largeTitle' ? 'label' : 'body'} color="secondaryText" align="center">
-        {message}
-      </Text>
+      {message !== undefined && (
+        <Text
+          variant={variant === 'largeTitle' ? 'label' : 'body'}
+          color="secondaryText"
+          align="center"
+          numberOfLines={numberOfLines}
+        >
+          {message}
+        </Text>
+      )}
     </View>
   );
 }
