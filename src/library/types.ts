@@ -6,6 +6,8 @@ export type { FlaggedSelection } from '../database/flagRepository';
 /** Counts distinct assets, on the active destination. Every selected asset is in exactly one status count. */
 export interface BackupStatus {
   hasScanned: boolean;
+  /** False from the launch, or from a library event, until a scan has confirmed these counts. */
+  isIndexCurrent: boolean;
   /** False when limited access or an unmounted volume can hide assets. */
   isScanComplete: boolean;
   libraryAssetCount: number;
@@ -100,4 +102,3 @@ export interface FlaggedGroup {
   itemCount: number;
   offPhoneItemCount: number;
 }
-

@@ -123,6 +123,12 @@ export const INITIAL_SCHEMA = [
     UPDATE directories SET checksum_list_hash = NULL WHERE id = old.directory_id AND checksum_list_hash NOTNULL;
   END`,
 
+  `CREATE TABLE damaged_untracked_files (
+    destination_id TEXT NOT NULL REFERENCES destinations ON DELETE CASCADE,
+    path_key TEXT NOT NULL,
+    PRIMARY KEY (destination_id, path_key)
+  ) STRICT, WITHOUT ROWID`,
+
   `CREATE TABLE runs (
     id INTEGER PRIMARY KEY AUTOINCREMENT,
     destination_id TEXT NOT NULL REFERENCES destinations ON DELETE CASCADE,
