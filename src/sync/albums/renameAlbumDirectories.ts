@@ -1,0 +1,106 @@
+import {
+  listAlbumDirectories,
+  saveAlbumDirectoryName,
+  type AlbumDirectory,
+} from '../../database/albumDirectoryRepository';
+import { listPresentAlbums } from '../../database/albumRepository';
+import type { DirectoryEntry } from '../../ports/drive';
+import { moveChecksumList } from '../checksums/checksumFiles';
+import type { TaskContext } from '../context';
+import { indexByNameKey, listEntries, rethrowIfFatal } from '../driveAccess';
+import { isDirectoryNameOfTitle, isReservedDirectoryName, sanitizeTitle } from '../naming/directoryNames';
+import { getNameKey } from '../naming/sanitizeName';
+
+/** The entries of the destination's root by name key. The functions here keep it up to date. */
+export type RootListing = Map<string, DirectoryEntry>;
+
+/**
+ * Makes each recorded directory name true of the drive: finishes a rename that a crash or an unplug
+ * cut short, and takes over the letter case and Unicode form that the drive lists.
+ */
+export async function reconcileAlbumDirectories(context: TaskContext): Promise<RootListing> {
+  const rootListing = indexByNameKey(await listEntries(context, ''));
+  const directories = await listAlbumDirectories(context.database);
+  const recordedKeys = new Set(directories.map(({ directoryName }) => getNameKey(directoryName)));
+
+  for (const directory of directories) {
+    const { directoryName, previousDirectoryName } = directory;
+    const listedName = rootListing.get(getNameKey(directoryName))?.name;
+    const isRenameOpen =
+      previousDirectoryName !== null && !recordedKeys.has(getNameKey(previousDirectoryName));
+
+    if (isRenameOpen && listedName === undefined && rootListing.has(getNameKey(previousDirectoryName))) {
+      await moveDirectory(context, rootListing, directory, previousDirectoryName);
+      continue;
+    }
+    if (isRenameOpen) await moveChecksumList(context, previousDirectoryName, directoryName);
+    if (previousDirectoryName !== null || (listedName ?? directoryName) !== directoryName) {
+      await saveAlbumDirectoryName(context.database, {
+        ...directory,
+        directoryName: listedName ?? directoryName,
+        previousDirectoryName: null,
+      });
+    }
+  }
+  return rootListing;
+}
+
+/** An album whose new name is taken keeps its directory, and is tried again at the next sync. */
+export async function renameAlbumDirectories(context: TaskContext, rootListing: RootListing): Promise<void> {
+  const { database } = context;
+  const titleByAlbumId = new Map((await listPresentAlbums(database)).map(({ id, title }) => [id, title]));
+  const directories = await listAlbumDirectories(database);
+  const recordedKeys = new Set(directories.map(({ directoryName }) => getNameKey(directoryName)));
+
+  for (const directory of directories) {
+    const title = titleByAlbumId.get(directory.albumId);
+    if (title === undefined || title === directory.albumTitle || directory.previousDirectoryName !== null)
+      continue;
+
+    if (isDirectoryNameOfTitle(directory.directoryName, title)) {
+      // Some drivers ignore a rename that changes only the letter case.
+      await saveAlbumDirectoryName(database, { ...directory, albumTitle: title });
+      continue;
+    }
+    const directoryName = sanitizeTitle(title);
+    const nameKey = getNameKey(directoryName);
+    if (rootListing.has(nameKey) || recordedKeys.has(nameKey) || isReservedDirectoryName(directoryName))
+      continue;
+
+    const renamed = {
+      ...directory,
+      albumTitle: title,
+      directoryName,
+      previousDirectoryName: directory.directoryName,
+    };
+    // The name is recorded first, so that after a crash the next run finishes the rename.
+    await saveAlbumDirectoryName(database, renamed);
+    recordedKeys.add(nameKey);
+    if (rootListing.has(getNameKey(directory.directoryName))) {
+      await moveDirectory(context, rootListing, renamed, directory.directoryName);
+    }
+  }
+}
+
+async function moveDirectory(
+  context: TaskContext,
+  rootListing: RootListing,
+  directory: AlbumDirectory,
+  sourceName: string,
+): Promise<void> {
+  const { directoryName } = directory;
+  try {
+    await context.drive.moveFile(context.handle, sourceName, directoryName);
+  } catch (error) {
+    await rethrowIfFatal(context, error);
+    const wasMoved = indexByNameKey(await listEntries(context, '')).has(getNameKey(directoryName));
+    if (!wasMoved) {
+      const unchanged = { albumTitle: sourceName, directoryName: sourceName, previousDirectoryName: null };
+      await saveAlbumDirectoryName(context.database, { ...directory, ...unchanged });
+      return;
+    }
+  }
+  rootListing.delete(getNameKey(sourceName));
+  rootListing.set(getNameKey(directoryName), { name: directoryName, isDirectory: true, byteSize: 0 });
+  await moveChecksumList(context, sourceName, directoryName);
+}

@@ -1,0 +1,116 @@
+import type { SqlExecutor } from '../../database/database';
+import {
+  saveItemRow,
+  saveItemWithFiles,
+  type ExportedFile,
+  type ExportedItem,
+} from '../../database/itemRepository';
+import type { QueueEntry } from '../../database/runQueueRepository';
+import type { FileDigest } from '../../ports/drive';
+import type { Resource, ResourceKind, ResourceRequest } from '../../ports/photoLibrary';
+import type { RunContext } from '../context';
+import { rethrowIfFatal } from '../driveAccess';
+import type { AlbumTree } from './AlbumTree';
+import type { ReplacedFiles } from './ReplacedFiles';
+import type { SpaceBudget } from './SpaceBudget';
+
+/** What the items of one pass over an album's queue share. */
+export interface PassContext extends RunContext {
+  tree: AlbumTree;
+  spaceBudget: SpaceBudget;
+  replacedFiles: ReplacedFiles;
+  isNetworkAllowed: boolean;
+}
+
+export interface FileFailure {
+  kind: ResourceKind;
+  error: unknown;
+}
+
+type StoredFile = ExportedFile & { state: 'done' | 'damaged' };
+
+/** Whether the file was once completely written to the drive. */
+export function isStored(file: ExportedFile | undefined): file is StoredFile {
+  return file?.state === 'done' || file?.state === 'damaged';
+}
+
+/** The working state of one queued item: its row, what went wrong and what was transferred. */
+export class ItemJob {
+  readonly failures: FileFailure[] = [];
+  resources: Resource[] = [];
+  readByteCount = 0;
+  copiedByteCount = 0;
+  hasWrittenFile = false;
+  wasRepaired = false;
+  private haveFilesChanged = false;
+
+  constructor(
+    readonly context: PassContext,
+    readonly entry: QueueEntry,
+    readonly item: ExportedItem,
+  ) {}
+
+  findFile(kind: ResourceKind): ExportedFile | undefined {
+    return this.item.files.find((file) => file.kind === kind);
+  }
+
+  findResource(kind: ResourceKind): Resource | undefined {
+    return this.resources.find((resource) => resource.kind === kind);
+  }
+
+  setFile(file: ExportedFile): void {
+    this.removeFile(file.kind);
+    this.item.files.push(file);
+  }
+
+  removeFile(kind: ResourceKind): void {
+    this.item.files = this.item.files.filter((file) => file.kind !== kind);
+    this.haveFilesChanged = true;
+  }
+
+  hasFailed(kind: ResourceKind): boolean {
+    return this.failures.some((failure) => failure.kind === kind);
+  }
+
+  /** Records the failure of one file, so that the item's other files are still processed. */
+  async isolateFailure(kind: ResourceKind, task: () => Promise<void>): Promise<void> {
+    try {
+      await task();
+    } catch (error) {
+      await rethrowIfFatal(this.context, error);
+      this.failures.push({ kind, error });
+    }
+  }
+
+  async save(transaction: SqlExecutor): Promise<void> {
+    await (this.haveFilesChanged
+      ? saveItemWithFiles(transaction, this.item)
+      : saveItemRow(transaction, this.item));
+    this.haveFilesChanged = false;
+  }
+
+  /** Commits the files so far. The item does not count as backed up until its result is saved. */
+  checkpoint(): Promise<void> {
+    if (this.item.status === 'done') this.item.status = 'pending';
+    return this.context.database.runTransaction((transaction) => this.save(transaction));
+  }
+
+  hashSource(resource: Resource): Promise<FileDigest> {
+    return this.readSource(resource, (request) => this.context.photoLibrary.hashResource(request));
+  }
+
+  /** Runs a cancellable photo library request and reports its progress. */
+  async readSource(
+    resource: Resource,
+    read: (request: ResourceRequest) => Promise<FileDigest>,
+  ): Promise<FileDigest> {
+    const { control, photoLibrary, progress, isNetworkAllowed } = this.context;
+    const digest = await control.runRequest(photoLibrary, (requestId) => {
+      progress.startRequest(this.entry, requestId, resource.fileName);
+      return read({ requestId, assetId: resource.assetId, kind: resource.kind, isNetworkAllowed });
+    });
+    this.readByteCount += digest.byteSize;
+    progress.setReadByteCount(this.entry, this.readByteCount);
+    return digest;
+  }
+}

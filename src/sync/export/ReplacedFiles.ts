@@ -1,0 +1,64 @@
+import type { ExportedFile } from '../../database/itemRepository';
+import { insertReplacedFile } from '../../database/runReportRepository';
+import { createTaskQueue } from '../../ports/taskQueue';
+import { readChecksumText, writeChecksumText } from '../checksums/checksumFiles';
+import { formatChecksumList, REPLACED_FILES_LIST_NAME } from '../checksums/checksumFormat';
+import type { RunContext } from '../context';
+import { hashDriveFile, indexByNameKey, isSameContent, listEntries, rethrowIfFatal } from '../driveAccess';
+import { joinPath, REPLACED_FILES_DIRECTORY } from '../naming/directoryNames';
+import { createNumberedFileName } from '../naming/fileNames';
+import { getNameKey } from '../naming/sanitizeName';
+import type { OpenDirectory } from './OpenDirectory';
+
+/** Frees the name of a tracked file without destroying it: it may be the user's own edit. */
+export class ReplacedFiles {
+  // Moves share one checksum list and must not choose the same target name.
+  private readonly enqueueMove = createTaskQueue();
+
+  constructor(private readonly context: RunContext) {}
+
+  /** Moves the file to `Replaced Files/<its path>`. Only an empty file is deleted instead. */
+  async moveAside(directory: OpenDirectory, file: ExportedFile): Promise<void> {
+    const { drive, handle, database, run } = this.context;
+    const entry = directory.findEntry(file.fileName);
+    if (entry === undefined) return;
+    const sourcePath = directory.getPath(entry.name);
+    const digest = await hashDriveFile(this.context, sourcePath).catch(async (error: unknown) => {
+      // A file with unreadable sectors is moved too; it only gets no checksum line.
+      await rethrowIfFatal(this.context, error);
+      return null;
+    });
+
+    if (digest?.byteSize === 0) {
+      await drive.deleteFile(handle, sourcePath);
+    } else {
+      const targetDirectoryPath = joinPath(REPLACED_FILES_DIRECTORY, directory.row.relativePath);
+      const relativePath = await this.enqueueMove(async () => {
+        const targetPath = await this.createTargetPath(targetDirectoryPath, entry.name);
+        if (digest !== null) await this.appendChecksum(targetPath, digest.contentHash);
+        await drive.moveFile(handle, sourcePath, targetPath);
+        return targetPath;
+      });
+      const wasModified = digest === null || !isSameContent(digest, file);
+      await insertReplacedFile(database, run.id, { relativePath, wasModified });
+    }
+    directory.removeFile(entry.name);
+  }
+
+  private async createTargetPath(directoryPath: string, fileName: string): Promise<string> {
+    await this.context.drive.createDirectory(this.context.handle, directoryPath);
+    const entries = indexByNameKey(await listEntries(this.context, directoryPath));
+    return joinPath(
+      directoryPath,
+      createNumberedFileName(fileName, (name) => entries.has(getNameKey(name))),
+    );
+  }
+
+  /** Precedes the move. After a crash between the two, the end of the next run removes the line. */
+  private async appendChecksum(relativePath: string, contentHash: string): Promise<void> {
+    const text = await readChecksumText(this.context, REPLACED_FILES_LIST_NAME);
+    const completeLines = text.slice(0, text.lastIndexOf('\n') + 1);
+    const line = formatChecksumList(new Map([[relativePath, contentHash]]));
+    await writeChecksumText(this.context, REPLACED_FILES_LIST_NAME, `${completeLines}${line}`);
+  }
+}

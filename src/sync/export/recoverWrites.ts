@@ -1,0 +1,62 @@
+import { listActiveDirectories, setPartialFileFlag } from '../../database/directoryRepository';
+import {
+  listItemsWithUnconfirmedFiles,
+  saveItemWithFiles,
+  type ExportedFile,
+  type ExportedItem,
+} from '../../database/itemRepository';
+import type { TaskContext } from '../context';
+import {
+  catchNotFound,
+  hashDriveFile,
+  isSameContent,
+  listEntriesAndDeletePartials,
+  rethrowIfFatal,
+} from '../driveAccess';
+import { joinPath } from '../naming/directoryNames';
+
+/** Settles the writes that a crash or an unplug cut short, in selected albums and others alike. */
+export async function recoverWrites(context: TaskContext): Promise<void> {
+  const { database } = context;
+  const directories = await listActiveDirectories(database);
+
+  for (const { id, relativePath } of directories.filter((directory) => directory.mayHavePartialFiles)) {
+    try {
+      await listEntriesAndDeletePartials(context, relativePath);
+      await setPartialFileFlag(database, id, { mayHavePartialFiles: false });
+    } catch (error) {
+      await rethrowIfFatal(context, error);
+    }
+  }
+
+  for (const item of await listItemsWithUnconfirmedFiles(database)) {
+    for (const file of item.files.filter(({ state }) => state === 'unconfirmed')) {
+      const directoryPath = directories.find(({ id }) => id === file.directoryId)?.relativePath ?? '';
+      file.state = await confirmFile(context, item, file, joinPath(directoryPath, file.fileName));
+    }
+    await database.runTransaction((transaction) => saveItemWithFiles(transaction, item));
+  }
+}
+
+async function confirmFile(
+  context: TaskContext,
+  item: ExportedItem,
+  file: ExportedFile,
+  relativePath: string,
+): Promise<ExportedFile['state']> {
+  const { drive, handle } = context;
+  try {
+    const digest = await catchNotFound(context, hashDriveFile(context, relativePath));
+    if (digest !== null && isSameContent(digest, file)) {
+      await drive.flushFile(handle, relativePath);
+      return 'done';
+    }
+    // On FAT32, an unplug between the rename and its flush leaves an empty file.
+    if (digest?.byteSize === 0) await drive.deleteFile(handle, relativePath);
+    // A copy outside its album is only ever written to repair it.
+    return item.status === 'flagged' || item.status === 'retained' ? 'damaged' : 'reserved';
+  } catch (error) {
+    await rethrowIfFatal(context, error);
+    return 'damaged';
+  }
+}
