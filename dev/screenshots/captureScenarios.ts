@@ -29,9 +29,10 @@ async function captureScenario(
   const errorMessages = collectPageErrors(page);
   const screenshots: Screenshot[] = [];
   try {
-    await page.setViewportSize(SCREEN_SIZES[sizeName]);
+    const { width, height, fontScale } = SCREEN_SIZES[sizeName];
+    await page.setViewportSize({ width, height });
     await page.emulateMedia({ colorScheme: themes[0] });
-    await page.goto(getScenarioUrl(scenarioName));
+    await page.goto(getScenarioUrl(scenarioName, fontScale));
     for (const theme of themes) {
       await renderTheme(page, theme);
       const screenshotPath = path.join(outputDirectory, `${scenarioName}.${sizeName}.${theme}.png`);
@@ -59,12 +60,16 @@ export async function captureScenarios(
     { port: 0, watch: null },
   );
   try {
-    const context = await browser.newContext({ baseURL: server.url, deviceScaleFactor: 2, locale: 'en-US' });
-    context.setDefaultTimeout(PAGE_TIMEOUT_MS);
-
     const results: CaptureResult[] = [];
     const sharedQueue = requests.entries();
     async function captureNextRequests(): Promise<void> {
+      // The pages of one context share a window, whose size would change during a screenshot.
+      const context = await browser.newContext({
+        baseURL: server.url,
+        deviceScaleFactor: 2,
+        locale: 'en-US',
+      });
+      context.setDefaultTimeout(PAGE_TIMEOUT_MS);
       for (const [index, request] of sharedQueue) {
         results[index] = await captureScenario(context, request, outputDirectory);
       }

@@ -36,6 +36,9 @@ export function collectPageErrors(page: Page): string[] {
   page.on('console', (message) => {
     if (message.type() === 'error') errorMessages.push(`${message.text()} (${message.location().url})`);
   });
-  page.on('pageerror', (error) => errorMessages.push(error.stack ?? error.message));
+  page.on('pageerror', (error) => {
+    // The error of an import has an empty stack.
+    errorMessages.push(error.stack?.includes(error.message) === true ? error.stack : error.message);
+  });
   return errorMessages;
 }

@@ -11,7 +11,8 @@ import { THEMES, type Theme } from './scenarioPage';
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'screenshots');
 const README_STRIP_PATH = path.join(PROJECT_DIRECTORY, 'docs/images/screens.png');
-const SCREENS_PER_SHEET: Record<ScreenSizeName, number> = { phone: 5, small: 5, tablet: 2 };
+const DEFAULT_SIZE_NAMES: ScreenSizeName[] = ['phone', 'small', 'tablet'];
+const SCREENS_PER_SHEET: Record<ScreenSizeName, number> = { phone: 5, small: 5, tablet: 2, 'large-text': 5 };
 
 const README_REQUESTS: CaptureRequest[] = [
   { scenarioName: 'first-run-picker', sizeName: 'phone', themes: ['light'] },
@@ -36,7 +37,7 @@ function listRequests(
   const scenarios = SCENARIOS.filter(
     ({ name }) => namePrefixes.length === 0 || namePrefixes.some((prefix) => name.startsWith(prefix)),
   );
-  return (sizeNames ?? SCREEN_SIZE_NAMES).flatMap((sizeName) =>
+  return (sizeNames ?? DEFAULT_SIZE_NAMES).flatMap((sizeName) =>
     scenarios
       .filter(({ isMain }) => sizeNames !== undefined || sizeName === 'phone' || isMain === true)
       .map(({ name }) => ({ scenarioName: name, sizeName, themes })),

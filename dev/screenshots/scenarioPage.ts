@@ -3,8 +3,8 @@ import type { Page } from 'playwright-core';
 export const THEMES = ['light', 'dark'] as const;
 export type Theme = (typeof THEMES)[number];
 
-export function getScenarioUrl(scenarioName: string): string {
-  return `/phone.html?scenario=${encodeURIComponent(scenarioName)}`;
+export function getScenarioUrl(scenarioName: string, fontScale = 1): string {
+  return `/phone.html?scenario=${encodeURIComponent(scenarioName)}&fontScale=${fontScale}`;
 }
 
 /** Resolves once the scenario's steps have ended and the page is idle in `theme`. */

@@ -1,7 +1,7 @@
 import { useState, useSyncExternalStore } from 'react';
 import type { Session } from '../pageSession';
 import type { PhoneRequest } from '../protocol';
-import type { ScreenSizeName } from '../screenSizes';
+import { SCREEN_SIZES, type ScreenSizeName } from '../screenSizes';
 import { Button, Section, Select } from './fields';
 import { ClockSection, DrivesSection, PhotosSection, StoreSection } from './sections';
 import { PhoneFrame, type ColorScheme } from './PhoneFrame';
@@ -12,10 +12,11 @@ interface PreviewProps {
   scenarioNames: string[];
 }
 
-function getPhoneUrl({ platform, scenario }: PhoneRequest): string {
+function getPhoneUrl({ platform, scenario }: PhoneRequest, sizeName: ScreenSizeName): string {
   const parameters = new URLSearchParams(
     scenario === null ? { platform } : { scenario: scenario.name, instance: scenario.instanceId },
   );
+  parameters.set('fontScale', String(SCREEN_SIZES[sizeName].fontScale));
   return `phone.html?${parameters.toString()}`;
 }
 
@@ -42,7 +43,7 @@ export function Preview({ request, session, scenarioNames }: PreviewProps) {
     <>
       <PhoneFrame
         key={launchCount}
-        url={getPhoneUrl(request)}
+        url={getPhoneUrl(request, sizeName)}
         sizeName={sizeName}
         colorScheme={colorScheme}
       />
@@ -75,6 +76,7 @@ export function Preview({ request, session, scenarioNames }: PreviewProps) {
               ['phone', 'Phone'],
               ['small', 'Small phone'],
               ['tablet', 'Tablet'],
+              ['large-text', 'Phone, 200% text'],
             ]}
             onChange={setSizeName}
           />

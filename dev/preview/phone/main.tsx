@@ -2,6 +2,7 @@ import { App } from '../../../src/App';
 import { openSession, parsePhoneRequest } from '../pageSession';
 import { renderPage } from '../renderPage';
 import { createPreviewServices } from './createPreviewServices';
+import { applyFontScale } from './fontScale';
 import { playScenario } from './playScenario';
 import { showNotice } from './systemPrompts';
 
@@ -11,7 +12,9 @@ async function offerRelaunch(): Promise<void> {
 }
 
 await renderPage(async () => {
-  const session = await openSession(parsePhoneRequest(new URLSearchParams(location.search)));
+  const parameters = new URLSearchParams(location.search);
+  applyFontScale(Number(parameters.get('fontScale') ?? 1));
+  const session = await openSession(parsePhoneRequest(parameters));
   session.events.processEnd.subscribe(() => void offerRelaunch());
   void playScenario(session, await session.server.launchApp());
   return <App services={createPreviewServices(session)} />;

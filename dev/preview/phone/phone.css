@@ -39,6 +39,11 @@
   scrollbar-width: none;
 }
 
+/* Each outermost <Text> and text field. The labels of a phone's tab bar keep their size. */
+#root [dir='auto']:not([role='tab'] *, [dir='auto'] *) {
+  zoom: var(--font-scale);
+}
+
 html,
 body,
 #root {
@@ -70,7 +75,6 @@ body,
   padding: var(--status-bar-padding);
   font-size: var(--status-bar-font-size);
   font-weight: 600;
-  text-size-adjust: 100%;
 }
 
 .status-bar svg {
