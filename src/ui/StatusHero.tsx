@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Text } from './Text';
+import { Headline } from './Headline';
 import { spacing } from './theme';
 
 const MIN_FULL_SIZE_WINDOW_HEIGHT = 800;
@@ -12,29 +12,17 @@ export function useIllustrationHeight(fullHeight: number): number {
   return Math.round(fullHeight * Math.max(0.5, windowRatio ** 2));
 }
 
-interface StatusHeroProps {
+interface StatusHeroProps extends ComponentProps<typeof Headline> {
   illustration: ReactNode;
-  title: string;
-  message?: string;
-  /** Keeps each text on one line, so that nothing below moves when they change. */
-  isSingleLine?: boolean;
 }
 
-/** An illustration above a centred headline and one sentence. */
-export function StatusHero({ illustration, title, message, isSingleLine }: StatusHeroProps) {
-  const numberOfLines = isSingleLine ? 1 : undefined;
+/** An illustration above a `Headline`, at the top of a screen of cards. */
+export function StatusHero({ illustration, ...headlineProps }: StatusHeroProps) {
   return (
     <View style={styles.hero}>
       {illustration}
-      <View style={styles.texts}>
-        <Text role="heading" variant="title" align="center" numberOfLines={numberOfLines}>
-          {title}
-        </Text>
-        {message !== undefined && (
-          <Text color="secondaryText" align="center" numberOfLines={numberOfLines}>
-            {message}
-          </Text>
-        )}
+      <View style={styles.headline}>
+        <Headline {...headlineProps} />
       </View>
     </View>
   );
@@ -42,5 +30,5 @@ export function StatusHero({ illustration, title, message, isSingleLine }: Statu
 
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: spacing.xl, paddingBottom: spacing.xs },
-  texts: { alignSelf: 'center', width: '100%', maxWidth: 440, gap: spacing.xs },
+  headline: { width: '100%', maxWidth: 440 },
 });

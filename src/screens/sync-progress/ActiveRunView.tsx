@@ -89,7 +89,7 @@ export function ActiveRunView({ snapshot }: { snapshot: SyncSnapshot }) {
             />
           }
           {...describeStep(snapshot)}
-          isSingleLine
+          numberOfLines={1}
         />
       </View>
       <ProgressCard progress={progress} status={status} />

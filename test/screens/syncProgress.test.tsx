@@ -1,0 +1,126 @@
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { AppError } from '../../src/ports/errors';
+import { createPhoto, createPhotos } from '../support/assets';
+import type { TestAppOptions } from '../support/testApp';
+import { createOnboardedApp, pressButton, renderApp } from './renderApp';
+
+const MB = 1_000_000;
+
+/** Leaves Sync Progress on screen, with 4 of 10 photos copied and the fifth blocked. */
+async function startHeldSync(options: TestAppOptions = {}) {
+  const app = await createOnboardedApp({ albums: { Trip: createPhotos(10) }, ...options });
+  const { release } = app.fakes.photoLibrary.reader.holdAfterReads(4);
+  await renderApp(app);
+  await pressButton('Sync All');
+  await screen.findByText('4 of 10 items');
+  return { app, release };
+}
+
+async function renderNearlyFullDrive() {
+  const photos = ['A', 'B', 'C'].map((id) => createPhoto(id, { content: id.repeat(2 * MB) }));
+  const app = await createOnboardedApp({ albums: { Trip: photos } });
+  app.volume.freeByteCount = 55 * MB;
+  await renderApp(app);
+  await pressButton('Sync All');
+  return app;
+}
+
+test('shows the current album and file', async () => {
+  await startHeldSync();
+
+  expect(screen.getByRole('heading', { name: 'Trip' })).toBeOnTheScreen();
+  expect(screen.getByText(/^IMG_\d+\.HEIC$/)).toBeOnTheScreen();
+});
+
+test('announces progress to screen readers', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+
+  await startHeldSync();
+
+  expect(announce).toHaveBeenCalledWith('40% done');
+});
+
+test.each([
+  { platform: 'ios', expected: 'Keep the app open and the drive plugged in.' },
+  { platform: 'android', expected: 'Keep the drive plugged in. You can use other apps.' },
+] as const)('says "$expected" on $platform', async ({ platform, expected }) => {
+  await startHeldSync({ platform });
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test('Stop returns to Home, which offers Resume', async () => {
+  const { app } = await startHeldSync();
+
+  await pressButton('Stop');
+
+  expect(await screen.findByRole('button', { name: 'Resume' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Backup' })).toBeOnTheScreen();
+  expect(app.files.listFiles()).toHaveLength(4);
+});
+
+test('a hidden sync continues and ends with a toast', async () => {
+  const { app, release } = await startHeldSync();
+  await pressButton('Hide');
+
+  release();
+
+  expect(await screen.findByText('Sync complete')).toBeOnTheScreen();
+  expect(app.files.listFiles()).toHaveLength(10);
+});
+
+test('an unplug shows a toast, and plugging in again is acknowledged', async () => {
+  const { app, release } = await startHeldSync();
+
+  app.volume.unplug();
+  release();
+  expect(await screen.findByText('Drive disconnected')).toBeOnTheScreen();
+  await screen.findByText('Waiting for USB DRIVE');
+
+  app.volume.plug();
+  expect(await screen.findByText('Drive reconnected')).toBeOnTheScreen();
+});
+
+test('explains a run that the system stopped', async () => {
+  const { app } = await startHeldSync();
+
+  act(() => {
+    app.fakes.backgroundTask.expireTask();
+  });
+
+  expect(await screen.findByRole('heading', { name: 'Stopped by your phone' })).toBeOnTheScreen();
+});
+
+test('warns before a run that will not fit, and Cancel copies nothing', async () => {
+  const app = await renderNearlyFullDrive();
+  expect(await screen.findByText(/^The drive needs about .+ more space/)).toBeOnTheScreen();
+
+  await pressButton('Cancel');
+
+  await screen.findByRole('heading', { name: 'Backup' });
+  expect(app.files.listFiles()).toEqual([]);
+});
+
+test('copying what fits ends with Drive full', async () => {
+  const app = await renderNearlyFullDrive();
+
+  await pressButton('Copy what fits');
+
+  expect(await screen.findByRole('heading', { name: 'Drive full' })).toBeOnTheScreen();
+  expect(app.files.listFiles()).toHaveLength(2);
+});
+
+test('an unexpected failure can be tried again', async () => {
+  const app = await createOnboardedApp({ albums: { Trip: createPhotos(2) } });
+  jest
+    .spyOn(app.fakes.photoLibrary, 'listResources')
+    .mockRejectedValueOnce(new AppError('unknown', 'injected'));
+  await renderApp(app);
+  await pressButton('Sync All');
+  await screen.findByRole('heading', { name: "Sync didn't finish" });
+
+  await pressButton('Try again');
+
+  expect(await screen.findByRole('heading', { name: '2 items backed up' })).toBeOnTheScreen();
+});
