@@ -8,6 +8,8 @@ export default defineConfig({
   root: path.join(import.meta.dirname, 'dev/preview'),
   appType: 'mpa',
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
+  // react-native-web's Animated refers to `global`, as code for React Native may.
+  define: { global: 'globalThis' },
   oxc: { jsx: { runtime: 'automatic' } },
   // react-native-toast-message ships JSX in .js files.
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes: { '.js': 'jsx' } } },
