@@ -7,7 +7,12 @@ const extensions = ['.web.tsx', '.web.ts', '.web.mjs', '.web.js', '.tsx', '.ts',
 export default defineConfig({
   root: path.join(import.meta.dirname, 'dev/preview'),
   appType: 'mpa',
-  resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
+  resolve: {
+    alias: { 'react-native': 'react-native-web' },
+    extensions,
+    // As in Metro. Under the `browser` condition, LegendList is another component than the phone's.
+    conditions: ['react-native', 'development'],
+  },
   // react-native-web's Animated refers to `global`, as code for React Native may.
   define: { global: 'globalThis' },
   oxc: { jsx: { runtime: 'automatic' } },

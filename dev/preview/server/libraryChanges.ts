@@ -8,8 +8,8 @@ import type { FakePhone } from './fakePhone';
 const LIMITED_ASSET_COUNT = 12;
 const NEW_ASSET_INTERVAL_MS = 10_000;
 const FIRST_NEW_FILE_NUMBER = 5000;
-/** Coprime with the sample library's size, so that successive new assets show different scenes. */
-const SOURCE_STRIDE = 47;
+/** A prime above the size of most albums, so that successive new assets show different scenes. */
+const SOURCE_STRIDE = 59;
 
 /** On Android an album is a directory, and an asset is one file. */
 export function adaptToPlatform(library: LibraryData, platform: FakePlatform): LibraryData {
@@ -48,16 +48,25 @@ export function changePermission(phone: FakePhone, permission: PhotoPermission):
   else photoLibrary.setPermission(permission);
 }
 
+/** The sample assets that the phone does not have: those of the album, if it is a sample album. */
+function listUnusedSampleAssets(phone: FakePhone, albumId?: string): AssetData[] {
+  const { albums, assets } = adaptToPlatform(describeSampleLibrary().library, phone.options.platform);
+  const albumAssetIds = albums.find(({ id }) => id === albumId)?.assetIds;
+  const usedIds = new Set(phone.fakes.photoLibrary.getData().assets.map(({ id }) => id));
+  return assets.filter(({ id }) => !usedIds.has(id) && albumAssetIds?.includes(id) !== false);
+}
+
 /** Assets that were captured just now. They share the sample library's files, so any `count` is quick. */
-export function createNewAssets(phone: FakePhone, count: number): AssetData[] {
-  const { assets: sources } = adaptToPlatform(describeSampleLibrary().library, phone.options.platform);
-  const newestFileNumber = FIRST_NEW_FILE_NUMBER + phone.fakes.photoLibrary.getData().assets.length + count;
+export function createNewAssets(phone: FakePhone, count: number, albumId?: string): AssetData[] {
+  const sources = listUnusedSampleAssets(phone, albumId);
+  const existingAssetCount = phone.fakes.photoLibrary.getData().assets.length;
+  const newestFileNumber = FIRST_NEW_FILE_NUMBER + existingAssetCount + count;
   const currentTime = phone.fakes.device.getCurrentTime();
   const idPrefix = randomUUID().slice(0, 8);
 
   return Array.from({ length: count }, (_, index) => {
-    const source = sources[(index * SOURCE_STRIDE) % sources.length];
-    if (source === undefined) throw new Error('The sample library has no assets');
+    const source = sources[((existingAssetCount + index) * SOURCE_STRIDE) % sources.length];
+    if (source === undefined) throw new Error(`No unused sample asset for albumId=${String(albumId)}`);
     const date = new Date(currentTime - index * NEW_ASSET_INTERVAL_MS).toISOString();
     const resources = source.resources.map((resource) => ({
       ...resource,

@@ -20,7 +20,7 @@ export function setPermission(permission: PhotoPermission): Action {
 export function addAssets(count: number, albumTitle?: string): Action {
   return (phone) => {
     const albumId = albumTitle === undefined ? undefined : getAlbumId(phone, albumTitle);
-    phone.fakes.photoLibrary.addAssets(createNewAssets(phone, count), albumId);
+    phone.fakes.photoLibrary.addAssets(createNewAssets(phone, count, albumId), albumId);
   };
 }
 
