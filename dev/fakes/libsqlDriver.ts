@@ -12,6 +12,10 @@ export class LibsqlDriver implements SqlDriver {
 
   constructor(readonly databasePath: string) {}
 
+  get isInTransaction(): boolean {
+    return this.connection?.inTransaction === true;
+  }
+
   async executeSql(sql: string, parameters: SqlValue[]): Promise<unknown[]> {
     this.connection ??= new Libsql(this.databasePath);
     const rows = executeStatement(this.connection.prepare(sql), parameters);
@@ -23,7 +27,7 @@ export class LibsqlDriver implements SqlDriver {
   /** Discards an open transaction, as process death does. The next statement opens the file again. */
   close(): void {
     // libsql keeps the connection, and its locks, until its statements are garbage collected.
-    if (this.connection?.inTransaction === true) this.connection.exec('ROLLBACK');
+    if (this.isInTransaction) this.connection?.exec('ROLLBACK');
     this.connection?.close();
     this.connection = null;
   }
