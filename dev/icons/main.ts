@@ -83,6 +83,8 @@ async function writeAndroidIcons(densityName: string, density: number): Promise<
 
 async function writeIcons(): Promise<void> {
   await writeImage((await renderIcon()).resize(LAUNCH_ICON_POINTS * 3), 'src/ui/images/app-icon.png');
+  // Browsers accept PNG data under this name.
+  await writeImage((await renderRoundedIcon(IOS_CORNER_RATIO)).resize(64), 'dev/preview/public/favicon.ico');
   await writeIosIcons();
   for (const [densityName, density] of Object.entries(ANDROID_DENSITIES)) {
     await writeAndroidIcons(densityName, density);

@@ -4,7 +4,6 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Photo Backup USB</title>
-    <link rel="icon" href="data:," />
     <link rel="stylesheet" href="./phone/phone.css" />
     <link rel="stylesheet" href="./phone/systemDialog.css" />
   </head>
@@ -34,9 +33,8 @@
     <div class="home-bar"></div>
     <script>
       // Tells the screenshot script not to wait for a page that could not start.
-      const reportFailure = () => (document.documentElement.dataset.hasFailed = 'true');
-      addEventListener('error', reportFailure);
+      addEventListener('error', () => (document.documentElement.dataset.hasFailed = 'true'));
     </script>
-    <script type="module" src="./phone/main.tsx" onerror="reportFailure()"></script>
+    <script type="module" src="./phone/main.tsx"></script>
   </body>
 </html>

@@ -18,7 +18,7 @@ export const PHOTO_SERIES: PhotoSeries[] = [
   },
   {
     albumTitle: 'Dolomites',
-    photoNames: ['lake-2', 'peak-6', 'lake-3', 'lake-1', 'peak-3', 'lake-4', 'lake-6', 'lake-8', 'lake-7'],
+    photoNames: ['lake-2', 'peak-6', 'lake-3', 'lake-1', 'peak-3', 'lake-4', 'lake-6', 'lake-8', 'peak-2'],
     assetCount: 84,
     endDate: '2025-09-21T18:40:00Z',
   },

@@ -15,7 +15,11 @@ const DEFAULT_SIZE_NAMES: ScreenSizeName[] = ['phone', 'small', 'tablet'];
 const SCREENS_PER_SHEET: Record<ScreenSizeName, number> = { phone: 5, small: 5, tablet: 2, 'large-text': 5 };
 
 const README_REQUESTS: CaptureRequest[] = [
-  { scenarioName: 'first-run-picker', sizeName: 'phone', themes: ['light'] },
+  { scenarioName: 'onboarding-steps', sizeName: 'phone', themes: ['light'] },
+  { scenarioName: 'home-pending', sizeName: 'phone', themes: ['light'] },
+  { scenarioName: 'progress-copying', sizeName: 'phone', themes: ['dark'] },
+  { scenarioName: 'albums-list', sizeName: 'phone', themes: ['light'] },
+  { scenarioName: 'album-grid', sizeName: 'phone', themes: ['dark'] },
 ];
 
 const OptionsSchema = v.object({

@@ -10,9 +10,8 @@ export function getScenarioUrl(scenarioName: string, fontScale = 1): string {
 /** Resolves once the scenario's steps have ended and the page is idle in `theme`. */
 export async function renderTheme(page: Page, theme: Theme): Promise<void> {
   await page.emulateMedia({ colorScheme: theme });
-  // Vite adds its overlay when a module does not compile.
-  await page.waitForSelector(
-    `html[data-rendered-theme="${theme}"], html[data-has-failed], vite-error-overlay`,
-    { state: 'attached' },
-  );
+  const buildError = page.locator('vite-error-overlay');
+  const endedPage = page.locator(`html[data-rendered-theme="${theme}"], html[data-has-failed]`);
+  await endedPage.or(buildError).first().waitFor({ state: 'attached' });
+  if ((await buildError.count()) > 0) throw new Error('Vite could not build the app');
 }

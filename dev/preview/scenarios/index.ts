@@ -1,7 +1,6 @@
 import { albumScenarios } from './albums';
 import type { Scenario } from './blocks';
 import { destinationScenarios } from './destination';
-import { firstRunScenarios } from './firstRun';
 import { flaggedScenarios } from './flagged';
 import { homeScenarios } from './home';
 import { onboardingScenarios } from './onboarding';
@@ -9,9 +8,9 @@ import { paywallScenarios } from './paywall';
 import { settingsScenarios } from './settings';
 import { syncProgressScenarios } from './syncProgress';
 import { syncReportScenarios } from './syncReport';
+import { systemDialogScenarios } from './systemDialogs';
 
 export const SCENARIOS: Scenario[] = [
-  ...firstRunScenarios,
   ...onboardingScenarios,
   ...homeScenarios,
   ...destinationScenarios,
@@ -21,4 +20,5 @@ export const SCENARIOS: Scenario[] = [
   ...flaggedScenarios,
   ...settingsScenarios,
   ...paywallScenarios,
+  ...systemDialogScenarios,
 ];

@@ -2,13 +2,7 @@ import { EventEmitter } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import {
-  createServer,
-  type Plugin,
-  type ServerOptions,
-  type ViteDevServer,
-  type WebSocketClient,
-} from 'vite';
+import type { Plugin, ServerOptions, ViteDevServer, WebSocketClient } from 'vite';
 import { ensureSampleLibrary } from '../../sample-library/ensureSampleLibrary';
 import { CHANNEL_NAMES } from '../rpc';
 import { PageConnection } from './pageConnection';
@@ -72,10 +66,10 @@ export async function startPreviewServer(
     },
   };
 
+  // tsx would compile a static import to CommonJS, where Vite lacks `import.meta.resolve`.
+  const { createServer } = await import('vite');
   const server = await createServer({
     configFile: path.join(PROJECT_DIRECTORY, 'vite.config.mts'),
-    // Servers that run at the same time would replace each other's bundled dependencies.
-    cacheDir: path.join(temporaryDirectory, 'node_modules/.vite'),
     logLevel: 'warn',
     plugins: [fakesPlugin],
     server: serverOptions,
