@@ -1,5 +1,6 @@
 import path from 'node:path';
 import type { BrowserContext } from 'playwright-core';
+import { getScenario } from '../preview/scenarios';
 import { SCREEN_SIZES, type ScreenSizeName } from '../preview/screenSizes';
 import { DEFAULT_DATA_DIRECTORY, startPreviewServer } from '../preview/server/previewServer';
 import { collectPageErrors, launchChromium, PAGE_TIMEOUT_MS } from './chromium';
@@ -42,7 +43,11 @@ async function captureScenario(
   } catch (error) {
     errorMessages.push(String(error));
   }
-  const result = { screenshots, errorMessages: [...new Set(errorMessages)] };
+  const { expectedError } = getScenario(scenarioName);
+  const unexpectedMessages = errorMessages.filter(
+    (message) => expectedError === undefined || !message.includes(expectedError),
+  );
+  const result = { screenshots, errorMessages: [...new Set(unexpectedMessages)] };
   await page.close();
   for (const message of result.errorMessages) console.error(`${scenarioName} (${sizeName}): ${message}`);
   return result;

@@ -22,3 +22,9 @@ export const SCENARIOS: Scenario[] = [
   ...paywallScenarios,
   ...systemDialogScenarios,
 ];
+
+export function getScenario(name: string): Scenario {
+  const scenario = SCENARIOS.find((candidate) => candidate.name === name);
+  if (scenario === undefined) throw new Error(`No scenario has name=${name}`);
+  return scenario;
+}

@@ -16,6 +16,7 @@ export const onboardingScenarios: Scenario[] = [
   },
   {
     name: 'launch-unexpected-error',
+    expectedError: 'injected into photoLibrary.getPermission',
     arrange: [...ONBOARDED, failCalls('photoLibrary.getPermission', 'unknown')],
     steps: [waitForText('Something went wrong')],
   },

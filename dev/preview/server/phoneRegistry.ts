@@ -1,6 +1,6 @@
 import { rm } from 'node:fs/promises';
 import type { PhoneRequest } from '../protocol';
-import { SCENARIOS } from '../scenarios';
+import { getScenario } from '../scenarios';
 import type { Scenario } from '../scenarios/blocks/scenario';
 import type { FakePhone } from './fakePhone';
 import { openPersistentPhone } from './persistentPhone';
@@ -13,12 +13,6 @@ export interface PhoneEntry {
   scenario: Scenario | null;
   pageCount: number;
   launchCount: number;
-}
-
-function getScenario(name: string): Scenario {
-  const scenario = SCENARIOS.find((candidate) => candidate.name === name);
-  if (scenario === undefined) throw new Error(`No scenario has name=${name}`);
-  return scenario;
 }
 
 /** The phones that pages have open. A scenario's phone is deleted when its last page closes. */

@@ -60,6 +60,10 @@ export async function startPreviewServer(
   const environment = { ...directories, sampleLibraryDirectory, temporaryDirectory, createThumbnailUri };
   const fakesPlugin: Plugin = {
     name: 'fakes',
+    // Vite's own merging of configurations drops a null value, such as `watch: null`.
+    config(config) {
+      config.server = { ...config.server, ...serverOptions };
+    },
     configureServer(server) {
       server.middlewares.use(THUMBNAIL_ROUTE, (request, response) => void serveThumbnail(request, response));
       acceptPages(server, new PhoneRegistry(environment));
@@ -72,7 +76,6 @@ export async function startPreviewServer(
     configFile: path.join(PROJECT_DIRECTORY, 'vite.config.mts'),
     logLevel: 'warn',
     plugins: [fakesPlugin],
-    server: serverOptions,
   });
   await server.listen();
   const url = server.resolvedUrls?.local[0];

@@ -11,6 +11,8 @@ export interface Scenario {
   isMain?: boolean;
   /** Default: `ios`. */
   platform?: FakePlatform;
+  /** Part of an error that the state logs on purpose. Any other error fails the screenshots. */
+  expectedError?: string;
   /** Runs before the app launches. */
   arrange: Action[];
   /** Takes a user from launch to the state. The last step waits for text of that state. */
