@@ -19,6 +19,8 @@ export interface MonitorOptions {
 
 /** Keeps the library index, the drive connection and the entitlement current between runs. */
 export class StatusMonitor {
+  /** Why the last scan failed; null after a successful one. */
+  scanErrorCode: ErrorCode | null = null;
   /** Counts the events after which the index may be outdated, beginning with the launch. */
   private libraryEventCount = 1;
   private scannedEventCount = 0;
@@ -108,8 +110,10 @@ export class StatusMonitor {
     try {
       const { permission } = await scanLibrary(this.options.context);
       this.scannedEventCount = permission === 'denied' || permission === 'undetermined' ? 0 : eventCount;
+      this.scanErrorCode = null;
     } catch (error) {
       this.scannedEventCount = 0;
+      this.scanErrorCode = getErrorCode(error);
       throw error;
     } finally {
       this.options.notifyChange();

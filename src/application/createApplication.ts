@@ -73,7 +73,7 @@ export async function createApplication(services: Services): Promise<Application
     async getBackupStatus() {
       // Read first: a scan that ends during the query must not vouch for counts from before it.
       const isIndexCurrent = monitor.isIndexCurrent();
-      return { ...(await getBackupStatus(database)), isIndexCurrent };
+      return { ...(await getBackupStatus(database)), isIndexCurrent, scanErrorCode: monitor.scanErrorCode };
     },
     listAlbums: () => listAlbums(database),
     setAlbumSelection: (albumIds, selection) => notifyAfter(setAlbumSelection(database, albumIds, selection)),

@@ -24,7 +24,9 @@ const OpenCountsSchema = v.object({
   pendingAssetCount: v.number(),
 });
 
-export async function getBackupStatus(executor: SqlExecutor): Promise<Omit<BackupStatus, 'isIndexCurrent'>> {
+export async function getBackupStatus(
+  executor: SqlExecutor,
+): Promise<Omit<BackupStatus, 'isIndexCurrent' | 'scanErrorCode'>> {
   const scan = await getLibraryScan(executor);
   const totals = await getTotals(executor);
   const openCounts = await getOpenCounts(executor);

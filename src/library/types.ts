@@ -8,6 +8,8 @@ export interface BackupStatus {
   hasScanned: boolean;
   /** False from the launch, or from a library event, until a scan has confirmed these counts. */
   isIndexCurrent: boolean;
+  /** Why the last scan failed; null after a successful one. */
+  scanErrorCode: ErrorCode | null;
   /** False when limited access or an unmounted volume can hide assets. */
   isScanComplete: boolean;
   libraryAssetCount: number;

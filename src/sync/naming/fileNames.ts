@@ -25,9 +25,11 @@ const FIXED_EXTENSIONS: Partial<Record<ResourceKind, string>> = {
   adjustmentData: '.AAE',
 };
 
+/** Drops trailing dots and spaces, as FAT drivers do. */
 export function splitFileName(fileName: string): { stem: string; extension: string } {
-  const extension = EXTENSION.exec(fileName)?.[0] ?? '';
-  return { stem: fileName.slice(0, fileName.length - extension.length), extension };
+  const name = fileName.replace(/[.\s]+$/, '');
+  const extension = EXTENSION.exec(name)?.[0] ?? '';
+  return { stem: name.slice(0, name.length - extension.length), extension };
 }
 
 export function getExtension(resource: NamedResource): string {
@@ -91,8 +93,8 @@ export function createNumberedFileName(fileName: string, isTaken: IsNameTaken): 
 
 /** Equal for a name and each of its suffixed or truncated forms. */
 export function getLinkKey(fileName: string): string {
-  const { stem, extension } = splitFileName(fileName.normalize('NFC'));
-  return getNameKey(`${stem.replace(ID_SUFFIXES, '').slice(0, LINK_KEY_STEM_LENGTH)}${extension}`);
+  const { stem, extension } = splitFileName(fileName.normalize('NFC').replace(ID_SUFFIXES, ''));
+  return getNameKey(`${stem.slice(0, LINK_KEY_STEM_LENGTH)}${extension}`);
 }
 
 /** Empty at attempt 0, then `~a3f9`, then one digit longer at each attempt. */
