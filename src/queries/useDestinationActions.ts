@@ -33,7 +33,7 @@ export function useDestinationChoice(onChosen: () => void): DestinationChoice {
     return dialogs.showConfirmation({
       title: 'Use a folder on this phone?',
       message:
-        'This folder seems to be on your phone, not on a drive. A backup there frees no space, and is lost if the phone is.',
+        'This folder seems to be on your phone, not on a drive. A backup there frees no space, and if you lose the phone you lose the backup too.',
       confirmLabel: 'Use it anyway',
       cancelLabel: 'Cancel',
       isDestructive: false,

@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet, View } from 'react-native';
 import type { ItemCounts } from '../library/types';
-import { useIsStatusConfirmed } from '../queries/useBackupStatus';
+import { useBackupStatus, useIsStatusConfirmed } from '../queries/useBackupStatus';
 import { formatCount } from './format';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -15,12 +15,13 @@ interface BackedUpCountProps {
 /** "812 / 840 backed up", with a check mark only when the album is known to be complete. */
 export function BackedUpCount({ counts: { backedUpCount, itemCount }, variant }: BackedUpCountProps) {
   const isComplete = useIsStatusConfirmed() && itemCount > 0 && backedUpCount === itemCount;
+  const isUncounted = useBackupStatus()?.hasScanned === false;
   return (
     <View style={styles.row}>
       {isComplete && <Icon icon={CircleCheck} size={variant === 'body' ? 16 : 14} color="success" />}
       <Text variant={variant} color={isComplete ? 'success' : 'secondaryText'}>
-        {itemCount === 0
-          ? 'No photos or videos'
+        {isUncounted
+          ? 'Not counted yet'
           : `${formatCount(backedUpCount)} / ${formatCount(itemCount)} backed up`}
       </Text>
     </View>

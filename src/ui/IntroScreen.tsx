@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Screen } from './Screen';
 import { spacing } from './theme';
 
-const MAX_INTRO_WIDTH = 460;
+const MAX_INTRO_WIDTH = 440;
 
 /** A narrow screen with an illustration and a few lines, centred above its footer. */
 export function IntroScreen(
@@ -13,5 +13,5 @@ export function IntroScreen(
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center', gap: spacing.xl, paddingHorizontal: spacing.xl },
+  content: { justifyContent: 'center', gap: spacing.xl },
 });

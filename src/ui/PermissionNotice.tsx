@@ -1,22 +1,43 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Images from 'lucide-react-native/icons/images';
+import Lock from 'lucide-react-native/icons/lock';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { StyleSheet, View } from 'react-native';
-import { useOpenSystemSettings, usePermission, useRequestPermission } from '../queries/usePermission';
+import { StyleSheet } from 'react-native';
+import {
+  canReadPhotos,
+  useOpenSystemSettings,
+  usePermission,
+  useRequestPermission,
+} from '../queries/usePermission';
 import { Banner } from './Banner';
-import { Button } from './Button';
+import { Button, type Action } from './Button';
 import { Card } from './Card';
 import { Headline } from './Headline';
-import { IconTile } from './Icon';
+import { IconDisc } from './Icon';
+import { PhotoStack } from './illustrations/PhotoStack';
+import { useIllustrationHeight } from './StatusHero';
 import { spacing } from './theme';
 
-/** Nothing with full access, a banner with partial access, and a blocking card with none. */
-export function PermissionNotice() {
+const NO_ACCESS_TEXTS = {
+  title: 'Photo access is off',
+  message: "The app can't see or back up your photos until you allow full access.",
+};
+
+/** The system's prompt where it can still appear, and system settings otherwise. */
+function usePermissionAction(): Action {
   const permission = usePermission();
   const openSystemSettings = useOpenSystemSettings();
   const { mutate: requestPermission, isSuccess: hasAsked } = useRequestPermission();
-  const settingsAction = { label: 'Open system settings', onPress: openSystemSettings };
+  if (permission === 'undetermined') return { label: 'Set up photo access', onPress: requestPermission };
+  if (permission === 'redacted' && !hasAsked)
+    return { label: 'Allow photo locations', onPress: requestPermission };
+  return { label: 'Open system settings', onPress: openSystemSettings };
+}
 
+/** Says what is missing from photo access, if anything. */
+export function PermissionBanner() {
+  const permission = usePermission();
+  const action = usePermissionAction();
   switch (permission) {
     case undefined:
     case 'full':
@@ -26,9 +47,9 @@ export function PermissionNotice() {
         <Banner
           icon={Images}
           tone="warning"
-          title="Only the selected photos will be backed up"
-          message="The app can't see the rest of your library. Allow full access to back up everything."
-          action={settingsAction}
+          title="Limited access"
+          message="Only the selected photos will be backed up. Allow full access to include the rest."
+          action={action}
         />
       );
     case 'redacted':
@@ -37,33 +58,31 @@ export function PermissionNotice() {
           icon={MapPinOff}
           tone="warning"
           title="Copies would lose their locations"
-          message="Your phone hides where photos were taken, so the app can't make exact copies until you allow it."
-          // Android stops showing its prompt after a refusal.
-          action={hasAsked ? settingsAction : { label: 'Allow photo locations', onPress: requestPermission }}
+          message="Your phone hides where photos were taken, so the app can't make exact copies."
+          action={action}
         />
       );
     case 'denied':
     case 'undetermined':
-      return (
-        <Card style={styles.card}>
-          <View style={styles.icon}>
-            <IconTile icon={ImageOff} tone="warning" size={64} />
-          </View>
-          <Headline
-            title="Photo access is off"
-            message="The app can't see or back up your photos until you allow full access."
-          />
-          {permission === 'denied' ? (
-            <Button {...settingsAction} />
-          ) : (
-            <Button label="Set up photo access" onPress={requestPermission} />
-          )}
-        </Card>
-      );
+      return <Banner icon={ImageOff} tone="warning" {...NO_ACCESS_TEXTS} action={action} />;
   }
+}
+
+/** Like `PermissionBanner`, but a blocking card when the app has no access at all. */
+export function PermissionNotice() {
+  const permission = usePermission();
+  const action = usePermissionAction();
+  const illustrationHeight = useIllustrationHeight(120);
+  if (permission === undefined || canReadPhotos(permission)) return <PermissionBanner />;
+  return (
+    <Card style={styles.card}>
+      <PhotoStack height={illustrationHeight} badge={<IconDisc icon={Lock} tone="warning" size={44} />} />
+      <Headline {...NO_ACCESS_TEXTS} />
+      <Button {...action} />
+    </Card>
+  );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.lg, paddingTop: spacing.xl },
-  icon: { alignSelf: 'center' },
 });

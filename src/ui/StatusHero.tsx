@@ -30,5 +30,5 @@ export function StatusHero({ illustration, ...headlineProps }: StatusHeroProps) 
 
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: spacing.xl, paddingBottom: spacing.xs },
-  headline: { width: '100%', maxWidth: 440 },
+  headline: { width: '100%', maxWidth: 440, paddingHorizontal: spacing.sm },
 });

@@ -26,7 +26,7 @@ export function StepList({ steps }: { steps: Step[] }) {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.lg },
+  list: { gap: spacing.lg, paddingHorizontal: spacing.sm },
   step: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   texts: { flex: 1, gap: 1 },
 });

@@ -25,8 +25,7 @@ export function getErrorMessage(code: ErrorCode, capabilities: Capabilities): st
     fileDamaged:
       "The copy on the drive is missing or damaged, and the original isn't on this phone to repair it.",
     fileChanged: "This file has changed on the drive since it was backed up, so it wasn't deleted.",
-    cloudLocation:
-      'That folder is in cloud storage. Choose a folder on a drive that is plugged into your phone.',
+    cloudLocation: 'That folder is in cloud storage. Choose one on your drive.',
     libraryLocation: "That folder holds this phone's own photos. Choose a folder on your drive.",
     otherInstallation:
       "This folder holds another phone's backup. Continue that backup, or choose another folder.",

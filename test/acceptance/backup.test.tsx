@@ -74,7 +74,7 @@ test('check 3: a second sync copies 0 and skips 3 without reading an original', 
 
   await syncAll();
 
-  expect(screen.getByLabelText('Copied: 0')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Copied: 0')).toBeOnTheScreen();
   expect(screen.getByLabelText('Skipped: 3')).toBeOnTheScreen();
   expect(app.fakes.photoLibrary.reader.readCount).toBe(3);
 });

@@ -71,7 +71,7 @@ test('says when a filter has no item', async () => {
 test('says when the album is empty', async () => {
   await openAlbum(await createOnboardedApp({ albums: { Trip: [] } }), 'Trip');
 
-  expect(await screen.findByText('This album is empty')).toBeOnTheScreen();
+  expect(await screen.findByText('Nothing here yet')).toBeOnTheScreen();
 });
 
 test('says when the album is deleted while it is open', async () => {

@@ -44,7 +44,7 @@ describe('headline', () => {
   test('names the photos that are in no selected album', async () => {
     await renderApp(await createSyncedApp({ assets: [createPhoto('LOOSE')] }));
 
-    expect(await screen.findByText('1 photo or video is in no selected album')).toBeOnTheScreen();
+    expect(await screen.findByText('1 more is in no selected album')).toBeOnTheScreen();
   });
 
   test('leads to Albums when no album is selected', async () => {
@@ -60,8 +60,8 @@ describe('runs', () => {
   test('shows the counts of the last sync', async () => {
     await renderApp(await createSyncedApp());
 
-    expect(await screen.findByRole('button', { name: /^Last sync Today/ })).toHaveTextContent(
-      /3Copied0Skipped0Failed/,
+    expect(await screen.findByRole('button', { name: /^Last sync/ })).toHaveTextContent(
+      /Today.*3Copied0Skipped0Failed/,
     );
   });
 
@@ -117,7 +117,7 @@ describe('runs', () => {
     await renderApp(app);
 
     expect(await screen.findByText('2 flagged copies to review')).toBeOnTheScreen();
-    expect(screen.getByText('No longer on your phone, still on your drive')).toBeOnTheScreen();
+    expect(screen.getByText('Off your phone, still on your drive')).toBeOnTheScreen();
   });
 });
 
@@ -154,7 +154,7 @@ describe('drive', () => {
   test('says when it cannot keep file dates', async () => {
     const app = await createOnboardedApp({ platform: 'android', albums: { Trip: createPhotos(1) } });
     app.volume.canSetFileDates = false;
-    await app.runSync();
+    await app.chooseDestination();
 
     await renderApp(app);
 
@@ -169,7 +169,7 @@ describe('photo access', () => {
 
     await renderApp(app);
 
-    expect(await screen.findByText('Only the selected photos will be backed up')).toBeOnTheScreen();
+    expect(await screen.findByText(/^Only the selected photos will be backed up/)).toBeOnTheScreen();
     expect(screen.queryByText('Everything is backed up')).not.toBeOnTheScreen();
   });
 

@@ -39,7 +39,7 @@ test('counts the library once full access is granted', async () => {
 test('warns that limited access backs up only the selected photos', async () => {
   await answerPermissionPrompt('limited');
 
-  expect(await screen.findByText('Only the selected photos will be backed up')).toBeOnTheScreen();
+  expect(await screen.findByText(/^Only the selected photos will be backed up/)).toBeOnTheScreen();
 });
 
 test('links to system settings when access is denied', async () => {

@@ -21,6 +21,9 @@ export async function renderApp(phone: TestPhone, interceptor?: PortInterceptor)
   await phone.killProcess();
   const appProcess = phone.startProcess();
   if (interceptor) appProcess.interceptor = interceptor;
+  // Scans and runs do real I/O and update the screen between a test's steps, outside any `act` scope.
+  // Tests therefore wait with `findBy`, and React must not expect `act`.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   const { unmount } = render(<App services={appProcess.services} />);
   addCleanupTask(unmount);
   return appProcess;

@@ -133,7 +133,7 @@ export const albumScenarios: Scenario[] = [
   {
     name: 'album-empty',
     arrange: [removeAlbums(), addAlbum('Recipes', 0), ...CONNECTED],
-    steps: [OPEN_ALBUMS, tap('button', 'Recipes'), waitForText('This album is empty')],
+    steps: [OPEN_ALBUMS, tap('button', 'Recipes'), waitForText('Nothing here yet')],
   },
   {
     name: 'album-long-title',

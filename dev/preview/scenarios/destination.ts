@@ -29,7 +29,7 @@ export const destinationScenarios: Scenario[] = [
     name: 'destination-guidance',
     isMain: true,
     arrange: ONBOARDED,
-    steps: [OPEN_GUIDANCE, waitForText('Where should your backup go?')],
+    steps: [OPEN_GUIDANCE, waitForText('Choose a backup folder')],
   },
   {
     name: 'destination-checking',
@@ -60,7 +60,7 @@ export const destinationScenarios: Scenario[] = [
   {
     name: 'destination-existing-backup',
     arrange: [...SYNCED, reinstallApp(), ...ONBOARDED],
-    steps: [...OPEN_PICKER, tap('button', 'Travel SSD'), waitForText('already has a backup')],
+    steps: [...OPEN_PICKER, tap('button', 'Travel SSD'), waitForText('A backup is already here')],
   },
   {
     name: 'destination-known-drives',

@@ -42,6 +42,7 @@ const WITH_FLAGGED_COPIES = [
   selectAlbums(['All Photos', 'Dolomites']),
   runSync(),
   removeFromAlbum('Dolomites', 5),
+  addAssets(16),
   runSync(),
 ];
 
@@ -69,7 +70,7 @@ export const homeScenarios: Scenario[] = [
   createScenario(
     'some-albums',
     [...CONNECTED, selectAlbums(['Dolomites']), runSync()],
-    'Selected albums are backed up',
+    'Selected albums backed up',
   ),
   {
     name: 'home-run-in-progress',
@@ -90,7 +91,7 @@ export const homeScenarios: Scenario[] = [
   createScenario(
     'phone-cleared',
     [...SYNCED, deleteFromPhone('Dolomites', 8), runSync()],
-    'still on your drive',
+    '8 flagged copies',
   ),
   createScenario(
     'damage-found',
@@ -100,12 +101,12 @@ export const homeScenarios: Scenario[] = [
       deleteFromPhone('Dolomites', 2),
       runSync({ kind: 'driveCheck' }),
     ],
-    'The last check found problems',
+    'Some copies need a look',
   ),
   createScenario('drive-not-found', [...SYNCED, addAssets(12), unplugDrive()], 'Not found'),
   createScenario('drive-needs-re-pick', [...SYNCED, revokeBookmarks()], 'Needs re-pick'),
   createScenario('drive-nearly-full', [...SYNCED, addAssets(12), setFreeSpace(800_000_000)], 'nearly full'),
-  createScenario('limited', [setPermission('limited'), ...SYNCED], "Photos that the app can't see"),
+  createScenario('limited', [setPermission('limited'), ...SYNCED], "can't see your other photos"),
   createScenario('denied', [...SYNCED, setPermission('denied')], 'Photo access is off'),
   createScenario(
     'trial-last-day',

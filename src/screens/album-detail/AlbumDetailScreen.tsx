@@ -24,7 +24,7 @@ const MIN_COLUMN_COUNT = 3;
 const MIN_CELL_SIZE = 140;
 
 const EMPTY_FILTER_TEXTS: Record<ItemFilter, { title: string; message: string }> = {
-  all: { title: 'This album is empty', message: 'Photos and videos that you add to it will show up here.' },
+  all: { title: 'Nothing here yet', message: 'The photos and videos of this album show up here.' },
   pending: {
     title: 'Nothing pending',
     message: 'Photos and videos that wait for the next sync show up here.',

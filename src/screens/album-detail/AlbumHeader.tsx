@@ -14,7 +14,7 @@ import { formatDrivePath } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { ListSection } from '../../ui/ListSection';
-import { PermissionNotice } from '../../ui/PermissionNotice';
+import { PermissionBanner } from '../../ui/PermissionNotice';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { FilterChips, getFilteredCount, type ItemFilter } from './FilterChips';
@@ -89,7 +89,7 @@ export function AlbumHeader({ album, filter, onFilterChange }: AlbumHeaderProps)
           </Text>
           <BackedUpCount counts={album} variant="body" />
         </View>
-        <PermissionNotice />
+        <PermissionBanner />
         <ExportPath album={album} />
       </View>
       {(filter !== 'all' || getFilteredCount(album, 'all') > 0) && (

@@ -30,7 +30,7 @@ function getStatusExplanation(item: ItemDetail, capabilities: Capabilities): str
     case 'pending':
       return item.files.length > 0
         ? 'The next sync of this album checks for changes and copies what is missing.'
-        : 'Not backed up yet. The next sync of this album copies it.';
+        : "Not in this album's folder on the drive yet. The next sync of this album copies it.";
     case 'failed':
       return getErrorMessage(item.errorCode ?? 'unknown', capabilities);
     case 'cloudOnly':

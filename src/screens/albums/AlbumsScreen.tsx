@@ -13,7 +13,7 @@ import { CardRow } from '../../ui/CardRow';
 import { EmptyState } from '../../ui/EmptyState';
 import { formatBytes, formatCount, formatQuantity } from '../../ui/format';
 import { ListSection, SectionTitle } from '../../ui/ListSection';
-import { PermissionNotice } from '../../ui/PermissionNotice';
+import { PermissionBanner } from '../../ui/PermissionNotice';
 import { ScreenFrame, ScreenTitle, useContentStyle } from '../../ui/Screen';
 import { spacing } from '../../ui/theme';
 import { ALBUM_ROW_HEIGHT, AlbumRow, AlbumRowPlaceholder } from './AlbumRow';
@@ -33,17 +33,26 @@ function SelectAllButton({ albums }: { albums: AlbumSummary[] }) {
   );
 }
 
+/** How albums relate to All Photos while it is selected. */
+function getOverlapNote(userAlbums: AlbumSummary[]): string | undefined {
+  if (userAlbums.length === 0) return undefined;
+  const duplicateByteCount = userAlbums
+    .filter(({ isEnabled }) => isEnabled)
+    .reduce((sum, album) => sum + album.estimatedByteCount, 0);
+  return duplicateByteCount === 0
+    ? 'This includes the photos in your albums. Select an album to also give it a folder of its own.'
+    : `Photos in the albums you selected are stored twice, which takes about ${formatBytes(duplicateByteCount)} more.`;
+}
+
 function AllPhotosSection({
   allPhotos,
-  selectedAlbums,
+  userAlbums,
 }: {
   allPhotos: AlbumSummary;
-  selectedAlbums: AlbumSummary[];
+  userAlbums: AlbumSummary[];
 }) {
-  const duplicateByteCount = selectedAlbums.reduce((sum, album) => sum + album.estimatedByteCount, 0);
-  const duplicateNote = `Photos in the albums you selected are stored twice, which takes about ${formatBytes(duplicateByteCount)} more.`;
   return (
-    <ListSection footnote={allPhotos.isEnabled && duplicateByteCount > 0 ? duplicateNote : undefined}>
+    <ListSection footnote={allPhotos.isEnabled ? getOverlapNote(userAlbums) : undefined}>
       <AlbumRow album={allPhotos} />
     </ListSection>
   );
@@ -52,7 +61,17 @@ function AllPhotosSection({
 function NoAlbums() {
   const permission = usePermission();
   const hasScanned = useBackupStatus()?.hasScanned;
-  // Without full access the phone may have albums that the app cannot see; PermissionNotice says so.
+  // Without full access the phone may have albums that the app cannot see.
+  if (permission === 'limited') {
+    return (
+      <EmptyState
+        icon={Images}
+        tone="neutral"
+        title="No albums to show"
+        message="Your phone may hide albums until the app has full access."
+      />
+    );
+  }
   if (permission !== 'full' && permission !== 'redacted') return null;
   if (!hasScanned) return <AlbumsPlaceholder />;
   return <EmptyState icon={Images} title="No albums yet — All Photos is still available." />;
@@ -107,10 +126,8 @@ export function AlbumsScreen() {
         accessory={listedAlbums.length > 0 && <SelectAllButton albums={listedAlbums} />}
       />
       <SearchField searchText={searchText} onChange={setSearchText} />
-      {!isSearching && <PermissionNotice />}
-      {!isSearching && allPhotos && (
-        <AllPhotosSection allPhotos={allPhotos} selectedAlbums={selectedAlbums} />
-      )}
+      {!isSearching && <PermissionBanner />}
+      {!isSearching && allPhotos && <AllPhotosSection allPhotos={allPhotos} userAlbums={userAlbums} />}
       {listedAlbums.length > 0 && <SectionTitle>{listTitle}</SectionTitle>}
     </View>
   );

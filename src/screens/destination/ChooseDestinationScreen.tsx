@@ -41,10 +41,7 @@ function Guidance() {
   return (
     <>
       {!isCompact && <UnpluggedDrive light="off" />}
-      <Headline
-        title="Where should your backup go?"
-        message="Your albums become ordinary folders inside the one you choose."
-      />
+      <Headline title="Choose a backup folder" message="Albums become ordinary folders inside it." />
       <StepList
         steps={[
           {
@@ -55,12 +52,12 @@ function Guidance() {
           {
             icon: FolderOpen,
             title: 'Find it in the file browser',
-            description: 'It is listed by its name, beside your phone.',
+            description: 'Look for its name in the list.',
           },
           {
             icon: FolderPlus,
             title: 'Pick a folder',
-            description: 'Or make a new one, such as Photo Backup.',
+            description: 'Or make a new one for your photos.',
           },
         ]}
       />

@@ -10,7 +10,7 @@ import { useIllustrationHeight } from '../../ui/StatusHero';
 import { StepList, type Step } from '../../ui/StepList';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 
-const TITLE = 'This folder already has a backup';
+const TITLE = 'A backup is already here';
 
 const CASES: Step[] = [
   {

@@ -25,13 +25,15 @@ function DriveCard({ destination }: { destination: Destination }) {
         titleVariant="headline"
         subtitle={displayPath}
         leading={<IconTile icon={HardDrive} tone={isActive ? 'accent' : 'neutral'} />}
-        trailing={<DestinationStatePill state={state} />}
       />
-      <Text variant="caption" color="secondaryText" style={styles.lastBackup}>
-        {lastBackupAt === null
-          ? 'No finished backup yet'
-          : `Last backup: ${formatDateTime(lastBackupAt, currentTime)}`}
-      </Text>
+      <View style={styles.status}>
+        <Text variant="caption" color="secondaryText">
+          {lastBackupAt === null
+            ? 'No finished backup yet'
+            : `Last backup: ${formatDateTime(lastBackupAt, currentTime)}`}
+        </Text>
+        <DestinationStatePill state={state} />
+      </View>
       <Separator />
       <View style={styles.actions}>
         <TextButton
@@ -83,7 +85,15 @@ export function KnownDrives({ destinations }: { destinations: Destination[] }) {
 const styles = StyleSheet.create({
   group: { gap: spacing.sm },
   card: { paddingTop: 6 },
-  lastBackup: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -56,7 +56,7 @@ function FlaggedRow({ status }: { status: BackupStatus }) {
     <ListRow
       title={`${formatQuantity(flaggedItemCount, 'flagged copy', 'flagged copies')} to review`}
       titleVariant="bodyStrong"
-      subtitle={isPhoneCleared ? 'No longer on your phone, still on your drive' : undefined}
+      subtitle={isPhoneCleared ? 'Off your phone, still on your drive' : undefined}
       leading={
         isPhoneCleared ? <Icon icon={HardDrive} color="accent" /> : <Icon icon={Flag} color="warning" />
       }

@@ -51,7 +51,7 @@ function SpaceUsage({ destination, backedUpByteCount }: DestinationCardProps) {
       )}
       <View style={styles.wrappingRow}>
         <Text variant="caption" color="secondaryText">
-          {backedUpByteCount > 0 ? `${formatBytes(backedUpByteCount)} backed up` : 'No backup yet'}
+          {backedUpByteCount > 0 ? `${formatBytes(backedUpByteCount)} backed up` : 'Not synced yet'}
         </Text>
         <Text variant="caption" color="secondaryText">
           {formatFreeSpace(destination)}
@@ -87,8 +87,8 @@ export function DestinationCard({ destination, backedUpByteCount }: DestinationC
         </View>
         <SpaceUsage destination={destination} backedUpByteCount={backedUpByteCount} />
         {state === 'missing' && (
-          <Text variant="captionStrong">
-            Plug in the drive to sync. This is how it was when last connected.
+          <Text variant="caption" color="secondaryText">
+            As it was when last connected.
           </Text>
         )}
         {state === 'connected' && isNearlyFull(destination) && (

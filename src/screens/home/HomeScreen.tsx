@@ -20,6 +20,7 @@ import { Notices } from './Notices';
 import { PlanBadge } from './PlanBadge';
 import { PrimaryAction } from './PrimaryAction';
 import { RunStatusCard } from './RunStatusCard';
+import { SelectionCard } from './SelectionCard';
 import { SetupCard } from './SetupCard';
 import { StatusCard, StatusCardPlaceholder } from './StatusCard';
 import { findUnfinishedRun } from './unfinishedRun';
@@ -42,7 +43,8 @@ function IdleStatusCard({ status, destination, permission, runs }: BackupProps) 
       totalCount={status.selectedAssetCount - status.backedUpAssetCount}
     >
       <PrimaryAction status={status} destination={destination} unfinishedRun={findUnfinishedRun(runs)} />
-      {headline.kind === 'complete' && <ExclusionsNote />}
+      {/* Also while checking, so that the card keeps its height when the check confirms the status. */}
+      {(headline.kind === 'complete' || headline.kind === 'checking') && <ExclusionsNote />}
     </StatusCard>
   );
 }
@@ -63,6 +65,7 @@ function BackupOverview(props: BackupProps) {
         {isIdle && <Notices status={status} runs={runs} />}
         <DestinationCard destination={destination} backedUpByteCount={status.backedUpByteCount} />
         <ActivityCard status={status} runs={runs} />
+        {runs.length === 0 && <SelectionCard />}
       </View>
     </View>
   );

@@ -31,7 +31,7 @@ function FailureNotice({ status, runs }: NoticesProps) {
       title={`${formatQuantity(failedCount, 'item')} failed`}
       message={
         status.failedAssetCount > 0
-          ? "Don't delete from your phone what isn't backed up yet."
+          ? 'Keep the originals on your phone for now.'
           : 'Some copies on the drive may be damaged.'
       }
       action={{ label: 'See what went wrong', onPress: openReasons }}
@@ -56,7 +56,7 @@ export function Notices({ status, runs }: NoticesProps) {
           icon={Cloud}
           tone="accent"
           title={`${formatQuantity(status.cloudOnlyAssetCount, 'original is', 'originals are')} in iCloud`}
-          message="Your phone has only a preview. An original must be downloaded before it can be backed up."
+          message="Your phone has only previews. Download the originals to back them up."
           action={{
             label: 'Download originals from iCloud',
             onPress: () => {

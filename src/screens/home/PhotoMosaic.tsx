@@ -51,7 +51,12 @@ export function PhotoMosaic({ assetIds, totalCount = 0 }: PhotoMosaicProps) {
               />
               {hiddenCount > 0 && assetId === assetIds.at(-1) && (
                 <View style={[styles.photo, styles.scrim]}>
-                  <Text variant="headline" color="onFill" maxFontSizeMultiplier={1} isNumeric>
+                  <Text
+                    variant={hiddenCount < 10_000 ? 'headline' : 'captionStrong'}
+                    color="onFill"
+                    maxFontSizeMultiplier={1}
+                    isNumeric
+                  >
                     +{formatCount(hiddenCount)}
                   </Text>
                 </View>

@@ -1,6 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import Play from 'lucide-react-native/icons/play';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Usb from 'lucide-react-native/icons/usb';
 import type { Destination } from '../../destination/types';
 import type { BackupStatus } from '../../library/types';
 import { useRootNavigation } from '../../navigation/routes';
@@ -68,7 +69,10 @@ export function PrimaryAction({ status, destination, unfinishedRun }: PrimaryAct
           startRun({ kind: 'sync', trigger: 'manual', albumId: null });
         }}
       />
-      {isLocked && <Footnote>Syncing needs Pro. Your files on the drive are always yours.</Footnote>}
+      {isLocked && <Footnote>Syncing needs Pro. Browsing stays free.</Footnote>}
+      {!isLocked && destination.state === 'missing' && (
+        <Footnote icon={Usb}>{`Plug in ${destination.volumeName} to sync.`}</Footnote>
+      )}
     </>
   );
 }

@@ -46,16 +46,23 @@ export function StatusCard({ headline, assetIds, totalCount, children }: StatusC
 
 export function StatusCardPlaceholder() {
   return (
-    <Card isFlush accessible role="progressbar" aria-label="Loading backup status">
-      <Placeholder height={useMosaicHeight()} radius={0} />
-      <View style={styles.body}>
-        <View style={styles.placeholderTexts}>
-          <Placeholder width="70%" height={26} />
-          <Placeholder width="50%" height={16} />
+    <>
+      <Card isFlush accessible role="progressbar" aria-label="Loading backup status">
+        <Placeholder height={useMosaicHeight()} radius={0} />
+        <View style={styles.body}>
+          <View style={styles.placeholderTexts}>
+            <Placeholder width="70%" height={26} />
+            <Placeholder width="50%" height={16} />
+          </View>
+          <Placeholder height={52} radius={radii.button} />
         </View>
-        <Placeholder height={52} radius={radii.button} />
-      </View>
-    </Card>
+      </Card>
+      <Card>
+        <Placeholder width="60%" height={40} radius={radii.cover} />
+        <Placeholder height={6} />
+        <Placeholder width="35%" height={14} />
+      </Card>
+    </>
   );
 }
 

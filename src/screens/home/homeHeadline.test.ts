@@ -5,6 +5,7 @@ import { getHomeHeadline, type HeadlineInput, type HomeHeadline } from './homeHe
 const COMPLETE_STATUS: BackupStatus = {
   hasScanned: true,
   isIndexCurrent: true,
+  scanErrorCode: null,
   isScanComplete: true,
   libraryAssetCount: 100,
   selectedAlbumCount: 1,
@@ -49,9 +50,10 @@ test('keeps the stored answer while the drive is unplugged', () => {
 test.each<[string, Partial<BackupStatus>]>([
   ['Counting your photos…', { hasScanned: false }],
   ['Checking for new photos…', { isIndexCurrent: false }],
+  ["Couldn't check your photos", { isIndexCurrent: false, scanErrorCode: 'unknown' }],
   ['No albums selected', { selectedAlbumCount: 0, selectedAssetCount: 0, backedUpAssetCount: 0 }],
   ['No photos on this phone', { libraryAssetCount: 0, selectedAssetCount: 0, backedUpAssetCount: 0 }],
-  ['The selected albums are empty', { selectedAssetCount: 0, backedUpAssetCount: 0 }],
+  ['Selected albums are empty', { selectedAssetCount: 0, backedUpAssetCount: 0 }],
   ['100 to back up', { backedUpAssetCount: 0, pendingAssetCount: 100 }],
   ['4 new to back up', { backedUpAssetCount: 96, pendingAssetCount: 4 }],
   ['4 not backed up', { backedUpAssetCount: 96, failedAssetCount: 4 }],
@@ -65,24 +67,33 @@ test.each<[string, Partial<BackupStatus>]>([
   expect(getHeadline(statusChanges).title).toBe(expectedTitle);
 });
 
+test('does not call the rest of an interrupted sync new', () => {
+  const headline = getHeadline(
+    { backedUpAssetCount: 40, pendingAssetCount: 60 },
+    { lastRun: { kind: 'sync', state: 'interrupted', failedCount: 0 } },
+  );
+
+  expect(headline.title).toBe('60 still to back up');
+});
+
 test('counts the photos that are in no selected album', () => {
   expect(getHeadline({ libraryAssetCount: 130 })).toEqual({
     kind: 'partial',
-    title: 'Selected albums are backed up',
-    detail: '30 photos and videos are in no selected album',
+    title: 'Selected albums backed up',
+    detail: '30 more are in no selected album',
   });
 });
 
-test('says that unseen photos are not backed up under limited access', () => {
+test('says that other photos are hidden under limited access', () => {
   const headline = getHeadline({}, { permission: 'limited' });
 
-  expect(headline.detail).toBe("Photos that the app can't see are not backed up");
+  expect(headline.detail).toBe("The app can't see your other photos");
 });
 
 test('reports damage that a drive check found although no asset is outstanding', () => {
-  const headline = getHeadline({}, { lastRun: { kind: 'driveCheck', failedCount: 2 } });
+  const headline = getHeadline({}, { lastRun: { kind: 'driveCheck', state: 'completed', failedCount: 2 } });
 
-  expect(headline.title).toBe('The last check found problems');
+  expect(headline.title).toBe('Some copies need a look');
 });
 
 test('says that everything is backed up only when nothing is outstanding, hidden or unconfirmed', () => {

@@ -8,7 +8,7 @@ export interface HeadlineInput {
   status: BackupStatus;
   destination: Pick<Destination, 'state' | 'volumeName'>;
   permission: PhotoPermission;
-  lastRun: Pick<SyncRun, 'kind' | 'failedCount'> | null;
+  lastRun: Pick<SyncRun, 'kind' | 'state' | 'failedCount'> | null;
 }
 
 export interface HomeHeadline {
@@ -49,7 +49,7 @@ function getDestinationHeadline({ destination }: HeadlineInput): HomeHeadline | 
   }
 }
 
-function getOutstandingHeadline({ status, destination }: HeadlineInput): HomeHeadline | null {
+function getOutstandingHeadline({ status, destination, lastRun }: HeadlineInput): HomeHeadline | null {
   const { backedUpAssetCount, selectedAssetCount, pendingAssetCount, failedAssetCount, cloudOnlyAssetCount } =
     status;
   const outstandingCount = pendingAssetCount + failedAssetCount + cloudOnlyAssetCount;
@@ -62,8 +62,9 @@ function getOutstandingHeadline({ status, destination }: HeadlineInput): HomeHea
   if (cloudOnlyAssetCount === outstandingCount) {
     return { kind: 'problem', title: `${count} ${getVerb(outstandingCount)} only in iCloud`, detail };
   }
-  if (pendingAssetCount < outstandingCount)
-    return { kind: 'pending', title: `${count} still to back up`, detail };
+  const isEveryAssetNew =
+    pendingAssetCount === outstandingCount && (lastRun?.state ?? 'completed') === 'completed';
+  if (!isEveryAssetNew) return { kind: 'pending', title: `${count} still to back up`, detail };
   if (backedUpAssetCount > 0) return { kind: 'pending', title: `${count} new to back up`, detail };
   return {
     kind: 'pending',
@@ -77,8 +78,8 @@ function getDamageHeadline({ lastRun }: HeadlineInput): HomeHeadline | null {
   if (lastRun === null || lastRun.kind === 'sync' || lastRun.failedCount === 0) return null;
   return {
     kind: 'problem',
-    title: 'The last check found problems',
-    detail: `${formatQuantity(lastRun.failedCount, 'copy', 'copies')} on your drive couldn't be confirmed or repaired`,
+    title: 'Some copies need a look',
+    detail: `${formatQuantity(lastRun.failedCount, 'copy', 'copies')} failed the last check`,
   };
 }
 
@@ -99,7 +100,7 @@ function getSettledHeadline({ status, destination, permission }: HeadlineInput):
       title: `${formatCount(status.backedUpAssetCount)} backed up`,
       detail:
         permission === 'limited'
-          ? "Photos that the app can't see are not backed up"
+          ? "The app can't see your other photos"
           : "Some photos couldn't be checked. If a storage card is out, put it back in.",
     };
   }
@@ -110,13 +111,26 @@ function getSettledHeadline({ status, destination, permission }: HeadlineInput):
       detail: 'New photos and videos will show up here',
     };
   }
-  const unselectedAssets = `${formatAssetCount(unselectedCount)} ${getVerb(unselectedCount)} in no selected album`;
+  const unselectedAssets = `${formatCount(unselectedCount)} more ${getVerb(unselectedCount)} in no selected album`;
   if (status.selectedAssetCount === 0) {
-    return { kind: 'empty', title: 'The selected albums are empty', detail: unselectedAssets };
+    return {
+      kind: 'empty',
+      title: 'Selected albums are empty',
+      detail: 'None of your photos is selected for backup',
+    };
   }
   if (unselectedCount > 0)
-    return { kind: 'partial', title: 'Selected albums are backed up', detail: unselectedAssets };
+    return { kind: 'partial', title: 'Selected albums backed up', detail: unselectedAssets };
   return { kind: 'complete', title: 'Everything is backed up', detail: backedUpAssets };
+}
+
+function getScanFailureHeadline({ status }: HeadlineInput): HomeHeadline | null {
+  if (status.scanErrorCode === null) return null;
+  return {
+    kind: 'problem',
+    title: "Couldn't check your photos",
+    detail: 'There may be new ones that are not backed up. Pull down to try again.',
+  };
 }
 
 function getSetupHeadline({ status }: HeadlineInput): HomeHeadline | null {
@@ -137,6 +151,7 @@ function getSetupHeadline({ status }: HeadlineInput): HomeHeadline | null {
 export function getHomeHeadline(input: HeadlineInput): HomeHeadline {
   return (
     getDestinationHeadline(input) ??
+    getScanFailureHeadline(input) ??
     getSetupHeadline(input) ??
     getOutstandingHeadline(input) ??
     getDamageHeadline(input) ??

@@ -20,7 +20,7 @@ interface ErrorScreenProps {
 export function ErrorScreen({ title, errorCode, capabilities, action }: ErrorScreenProps) {
   const message =
     errorCode === 'unknown'
-      ? 'The app ran into a problem that it did not expect.'
+      ? 'The app ran into an unexpected problem.'
       : getErrorMessage(errorCode, capabilities);
   return (
     <IntroScreen kind="fullScreen" footer={<Button {...action} />}>
@@ -28,10 +28,7 @@ export function ErrorScreen({ title, errorCode, capabilities, action }: ErrorScr
         <DriveIllustration width={150} light="warning" />
       </View>
       <Headline title={title} message={message} />
-      <Banner
-        icon={ShieldCheck}
-        message="This doesn't affect the photos on your phone or the copies already on your drive."
-      />
+      <Banner icon={ShieldCheck} message="This doesn't affect the photos on your phone or on your drive." />
     </IntroScreen>
   );
 }

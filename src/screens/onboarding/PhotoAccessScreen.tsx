@@ -74,7 +74,7 @@ function AccessPartial() {
         height={illustrationHeight}
         badge={<IconDisc icon={Lock} tone="warning" size={52} />}
       />
-      <Headline title="Photo access is limited" message="You can change this at any time." />
+      <Headline title="Almost ready" message="You can change this at any time." />
       <PermissionNotice />
     </>
   );
