@@ -1,4 +1,4 @@
-import type { PlatformOSType } from 'react-native';
+import type { AppStateStatus, PlatformOSType } from 'react-native';
 import type { BackgroundTaskOptions } from 'react-native-background-actions';
 import { createEmitter } from '../ports/subscription';
 import { createBackgroundTask } from './backgroundTask';
@@ -12,6 +12,11 @@ function createSystemCall() {
 function createEnvironment(platformOs: PlatformOSType) {
   const extensionExpiration = createEmitter();
   const continuedTaskExpiration = createEmitter();
+  const appStateChanges = createEmitter<AppStateStatus>();
+  const appState = {
+    addEventListener: (_type: 'change', listener: (state: AppStateStatus) => void) =>
+      appStateChanges.subscribe(listener),
+  };
   const backgroundActions = {
     start: jest.fn<Promise<void>, [() => Promise<void>, BackgroundTaskOptions]>(() => Promise.resolve()),
     updateNotification: createSystemCall(),
@@ -28,7 +33,13 @@ function createEnvironment(platformOs: PlatformOSType) {
   };
   // The user never answers the dialog.
   const permissionsAndroid = { request: jest.fn(() => new Promise<never>(() => undefined)) };
-  const task = createBackgroundTask({ platformOs, backgroundActions, nativeDevice, permissionsAndroid });
+  const task = createBackgroundTask({
+    platformOs,
+    appState,
+    backgroundActions,
+    nativeDevice,
+    permissionsAndroid,
+  });
   const expirationListener = jest.fn();
   task.onExpiration(expirationListener);
 
@@ -39,6 +50,7 @@ function createEnvironment(platformOs: PlatformOSType) {
 
   return {
     task,
+    appStateChanges,
     backgroundActions,
     nativeDevice,
     permissionsAndroid,
@@ -248,5 +260,57 @@ describe('expiration', () => {
     continuedTaskExpiration.emit();
 
     expect(expirationListener).not.toHaveBeenCalled();
+  });
+});
+
+describe('background time', () => {
+  test.each([
+    { platformOs: 'ios', isContinuedTaskRunning: false, expectedCallCount: 1 },
+    { platformOs: 'ios', isContinuedTaskRunning: true, expectedCallCount: 0 },
+    { platformOs: 'android', isContinuedTaskRunning: false, expectedCallCount: 0 },
+  ] as const)(
+    'expires $expectedCallCount times after 20 s on $platformOs when isContinuedTaskRunning=$isContinuedTaskRunning',
+    async ({ platformOs, isContinuedTaskRunning, expectedCallCount }) => {
+      const { task, appStateChanges, nativeDevice, expirationListener } = createEnvironment(platformOs);
+      nativeDevice.isContinuedTaskRunning.mockResolvedValue(isContinuedTaskRunning);
+      await task.startTask(USER_TASK);
+
+      appStateChanges.emit('background');
+      await jest.advanceTimersByTimeAsync(20_000);
+
+      expect(expirationListener).toHaveBeenCalledTimes(expectedCallCount);
+    },
+  );
+
+  test('does not expire after the app returns to the foreground', async () => {
+    const { task, appStateChanges, expirationListener } = createEnvironment('ios');
+    await task.startTask(USER_TASK);
+    appStateChanges.emit('background');
+    await jest.advanceTimersByTimeAsync(19_000);
+
+    appStateChanges.emit('active');
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(expirationListener).not.toHaveBeenCalled();
+  });
+
+  test('is requested again when the app returns to the foreground during a task', async () => {
+    const { task, appStateChanges, backgroundActions, moveServiceToForeground } = createEnvironment('ios');
+    await task.startTask(USER_TASK);
+    await moveServiceToForeground();
+
+    appStateChanges.emit('active');
+    await flushPromises();
+
+    expect(backgroundActions.start).toHaveBeenCalledTimes(2);
+  });
+
+  test('is not requested in the foreground without a task', async () => {
+    const { appStateChanges, backgroundActions } = createEnvironment('ios');
+
+    appStateChanges.emit('active');
+    await flushPromises();
+
+    expect(backgroundActions.start).not.toHaveBeenCalled();
   });
 });

@@ -1,15 +1,18 @@
-import type { PermissionsAndroid, PlatformOSType } from 'react-native';
+import type { AppStateStatus, PermissionsAndroid, PlatformOSType } from 'react-native';
 import type { Spec as NativeDeviceSpec } from '../../modules/photo-backup/src/NativeDevice';
-import type { BackgroundTask } from '../ports/backgroundTask';
+import type { BackgroundTask, TaskOptions } from '../ports/backgroundTask';
 import { createEmitter } from '../ports/subscription';
 import { createTaskQueue } from '../ports/taskQueue';
 import { createBackgroundService, type BackgroundActions } from './backgroundTaskService';
 
 /** Android drops a package's notification updates above five a second. */
 const MIN_UPDATE_INTERVAL_MS = 1000;
+/** iOS ends the extension after about 30 seconds. The rest is for cancelling and saving the run. */
+const BACKGROUND_RUN_TIMEOUT_MS = 20_000;
 
 export interface BackgroundTaskDependencies {
   platformOs: PlatformOSType;
+  appState: { addEventListener(type: 'change', listener: (state: AppStateStatus) => void): unknown };
   /** The default export of react-native-background-actions. */
   backgroundActions: BackgroundActions;
   /** Its continued task exists only on iOS 26 and later; elsewhere those methods do nothing. */
@@ -25,11 +28,12 @@ export interface BackgroundTaskDependencies {
 }
 
 export function createBackgroundTask(dependencies: BackgroundTaskDependencies): BackgroundTask {
-  const { platformOs, backgroundActions, nativeDevice, permissionsAndroid } = dependencies;
+  const { platformOs, appState, backgroundActions, nativeDevice, permissionsAndroid } = dependencies;
   const service = createBackgroundService(backgroundActions);
   const expiration = createEmitter();
   const enqueueTask = createTaskQueue();
-  let isActive = false;
+  let activeTask: TaskOptions | null = null;
+  let backgroundTimer: ReturnType<typeof setTimeout> | undefined;
   let hasRequestedNotifications = false;
   let lastUpdateTime = -Infinity;
 
@@ -48,7 +52,7 @@ export function createBackgroundTask(dependencies: BackgroundTaskDependencies): 
   }
 
   function emitExpiration(): void {
-    if (isActive) expiration.emit();
+    if (activeTask !== null) expiration.emit();
   }
 
   // The library's extension on iOS ends after about 30 seconds; a continued task outlives it.
@@ -57,12 +61,32 @@ export function createBackgroundTask(dependencies: BackgroundTaskDependencies): 
     if (!isContinuedTaskRunning) emitExpiration();
   }
 
+  // An extension that expired under a continued task would not cover the next time in the background.
+  async function renewExtension(): Promise<void> {
+    if (activeTask === null) return;
+    const task = activeTask;
+    await service.stopService();
+    await service.startService(task);
+  }
+
+  // The library ends its extension as it reports the expiration, so iOS can suspend the app before
+  // JavaScript receives that event. The timer ends the run while the extension still lasts.
+  function handleIosStateChange(state: AppStateStatus): void {
+    clearTimeout(backgroundTimer);
+    if (state === 'background') {
+      backgroundTimer = setTimeout(() => void handleExtensionExpiration(), BACKGROUND_RUN_TIMEOUT_MS);
+    }
+    if (state === 'active') void callSystem(() => [renewExtension()]);
+  }
+
+  if (platformOs === 'ios') appState.addEventListener('change', handleIosStateChange);
   backgroundActions.on('expiration', () => void handleExtensionExpiration());
   nativeDevice.onContinuedTaskExpiration(emitExpiration);
 
   return {
-    async startTask({ title, description, isUserInitiated }) {
-      isActive = true;
+    async startTask(task) {
+      const { title, description, isUserInitiated } = task;
+      activeTask = task;
       lastUpdateTime = -Infinity;
       await callSystem(() => [
         nativeDevice.setKeepScreenOn(true),
@@ -73,7 +97,7 @@ export function createBackgroundTask(dependencies: BackgroundTaskDependencies): 
     },
     async updateProgress(progress) {
       const currentTime = Date.now();
-      if (!isActive || Math.abs(currentTime - lastUpdateTime) < MIN_UPDATE_INTERVAL_MS) return;
+      if (activeTask === null || Math.abs(currentTime - lastUpdateTime) < MIN_UPDATE_INTERVAL_MS) return;
       lastUpdateTime = currentTime;
       await callSystem(() => [
         service.updateNotification(progress),
@@ -81,7 +105,7 @@ export function createBackgroundTask(dependencies: BackgroundTaskDependencies): 
       ]);
     },
     async stopTask() {
-      isActive = false;
+      activeTask = null;
       await callSystem(() => [
         nativeDevice.setKeepScreenOn(false),
         service.stopService(),

@@ -23,6 +23,7 @@ export function createPlatformServices(): Services {
     sqlDriver: createSqlDriver({ nativeDevice, openConnection: open }),
     backgroundTask: createBackgroundTask({
       platformOs: Platform.OS,
+      appState: AppState,
       backgroundActions,
       nativeDevice,
       permissionsAndroid: PermissionsAndroid,
