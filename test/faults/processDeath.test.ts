@@ -1,0 +1,3 @@
+import { defineInterruptionTests } from './interruptionSuite';
+
+defineInterruptionTests('processDeath');
