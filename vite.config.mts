@@ -5,7 +5,6 @@ const root = path.join(import.meta.dirname, 'dev/preview');
 
 export default defineConfig({
   root,
-  appType: 'mpa',
   resolve: {
     alias: { 'react-native': 'react-native-web' },
     // Libraries such as react-native-screens ship their browser implementations as .web.* files.
