@@ -4,7 +4,7 @@ import { getSettings } from '../../src/database/settingsRepository';
 import { failStatements } from './interceptors';
 import { createOnboardedApp, openTab, pressButton, renderApp, toggleSwitch } from './renderApp';
 
-const IOS_ONLY_WORDS = /APFS|iCloud|Live Photo|edited version|desktop|App Store|iPhone/i;
+const IOS_ONLY_WORDS = /APFS|iCloud|Live Photo|[Ee]dited version|desktop|App Store|iPhone/;
 
 async function openSettings(...parameters: Parameters<typeof renderApp>): Promise<void> {
   await renderApp(...parameters);

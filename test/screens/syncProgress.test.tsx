@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { AppError } from '../../src/ports/errors';
 import { createPhoto, createPhotos } from '../support/assets';
@@ -85,9 +85,7 @@ test('an unplug shows a toast, and plugging in again is acknowledged', async () 
 test('explains a run that the system stopped', async () => {
   const { app } = await startHeldSync();
 
-  act(() => {
-    app.fakes.backgroundTask.expireTask();
-  });
+  app.fakes.backgroundTask.expireTask();
 
   expect(await screen.findByRole('heading', { name: 'Stopped by your phone' })).toBeOnTheScreen();
 });

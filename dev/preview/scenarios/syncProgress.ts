@@ -27,12 +27,8 @@ const RIGHT_TO_LEFT_TITLE = 'رحلة إلى المغرب';
 
 const THREE_ALBUMS = [...CONNECTED, selectAlbums(['All Photos', 'Dolomites', 'Summer in Crete'])];
 const SYNC_ALL = tap('button', 'Sync All');
-const COPYING = [SYNC_ALL, waitForText('40 of')];
+const COPYING = [SYNC_ALL, waitForText('26 of')];
 const DISCONNECTED = [...COPYING, unplugDrive(), releaseCalls(), waitForText('Reconnect and tap Resume.')];
-
-function setReadDelay(delayMs: number): Action {
-  return ({ fakes }) => (fakes.photoLibrary.reader.readDelayMs = delayMs);
-}
 
 function setDownloadDuration(durationMs: number): Action {
   return ({ fakes }) => (fakes.photoLibrary.reader.downloadDurationMs = durationMs);
@@ -52,13 +48,13 @@ export const syncProgressScenarios: Scenario[] = [
   {
     name: 'progress-copying',
     isMain: true,
-    arrange: [...THREE_ALBUMS, setReadDelay(80), holdRunAt(40)],
+    arrange: [...THREE_ALBUMS, holdRunAt(26)],
     steps: COPYING,
   },
   {
     name: 'progress-copying-android',
     platform: 'android',
-    arrange: [...CONNECTED, holdRunAt(40)],
+    arrange: [...CONNECTED, holdRunAt(26)],
     steps: COPYING,
   },
   {
@@ -69,26 +65,27 @@ export const syncProgressScenarios: Scenario[] = [
       addAssets(120_000),
       ...CONNECTED,
       selectAlbums(['All Photos', LONG_TITLE, RIGHT_TO_LEFT_TITLE]),
-      holdRunAt(40),
+      holdRunAt(26),
     ],
     steps: COPYING,
   },
   {
     name: 'progress-size-unknown',
-    arrange: [hideByteSizes(), ...THREE_ALBUMS, holdRunAt(40)],
+    arrange: [hideByteSizes(), ...THREE_ALBUMS, holdRunAt(26)],
     steps: [...COPYING, waitForText('of about')],
   },
   {
     name: 'progress-will-not-fit',
     isMain: true,
-    arrange: [setFreeSpace(56 * MB), ...THREE_ALBUMS],
+    arrange: [setFreeSpace(52 * MB), ...THREE_ALBUMS],
     steps: [SYNC_ALL, waitForText("This won't all fit")],
   },
   {
     name: 'progress-downloading',
     arrange: [
-      moveToCloud(4),
+      moveToCloud(4, 'Morocco'),
       ...CONNECTED,
+      selectAlbums(['Morocco']),
       updateSettings({ isCloudDownloadAllowed: true }),
       setDownloadDuration(20_000),
     ],
@@ -106,7 +103,7 @@ export const syncProgressScenarios: Scenario[] = [
   },
   {
     name: 'progress-stopping',
-    arrange: [...THREE_ALBUMS, holdRunAt(40)],
+    arrange: [...THREE_ALBUMS, holdRunAt(26)],
     steps: [
       ...COPYING,
       holdCalls('photoLibrary.cancelRequest'),
@@ -117,30 +114,30 @@ export const syncProgressScenarios: Scenario[] = [
   {
     name: 'progress-disconnected',
     isMain: true,
-    arrange: [...THREE_ALBUMS, holdRunAt(40)],
+    arrange: [...THREE_ALBUMS, holdRunAt(26)],
     steps: DISCONNECTED,
   },
   {
     name: 'progress-reconnected',
-    arrange: [...THREE_ALBUMS, holdRunAt(40)],
+    arrange: [...THREE_ALBUMS, holdRunAt(26)],
     steps: [...DISCONNECTED, plugDrive(), waitForText('Drive reconnected')],
   },
   {
     name: 'progress-drive-full',
-    arrange: [setFreeSpace(56 * MB), ...THREE_ALBUMS],
+    arrange: [setFreeSpace(52 * MB), ...THREE_ALBUMS],
     steps: [SYNC_ALL, tap('button', 'Copy what fits'), waitForText('Free up space')],
   },
   {
     name: 'progress-drive-errors',
     arrange: [
       ...THREE_ALBUMS,
-      failCalls('photoLibrary.exportResource', 'driveIoError', { afterCallCount: 30 }),
+      failCalls('photoLibrary.exportResource', 'driveIoError', { afterCallCount: 10 }),
     ],
     steps: [SYNC_ALL, waitForText('Check the cable')],
   },
   {
     name: 'progress-stopped-by-system',
-    arrange: [...THREE_ALBUMS, holdRunAt(40)],
+    arrange: [...THREE_ALBUMS, holdRunAt(26)],
     steps: [...COPYING, expireBackgroundTask(), waitForText('Phones limit')],
   },
   {

@@ -53,7 +53,7 @@ function createReportScenario(name: string, arrange: Action[], headline: string)
 export const syncReportScenarios: Scenario[] = [
   {
     name: 'report-all-copied',
-    arrange: CONNECTED,
+    arrange: [...CONNECTED, selectAlbums(['Morocco'])],
     steps: [tap('button', 'Sync All'), waitForText('safe to unplug')],
   },
   createReportScenario('report-nothing-new', [...SYNCED, runSync()], 'Nothing new'),
@@ -102,8 +102,8 @@ export const syncReportScenarios: Scenario[] = [
     name: 'history-runs',
     isMain: true,
     arrange: [
-      buyPro(),
       ...CONNECTED,
+      buyPro(),
       interruptSyncAt(30),
       advanceClock({ hours: 2 }),
       runSync(),

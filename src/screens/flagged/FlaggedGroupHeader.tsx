@@ -14,7 +14,7 @@ export function FlaggedGroupHeader({ group, actions }: { group: FlaggedGroup; ac
   return (
     <View style={[styles.header, isCompact ? styles.stacked : styles.line]}>
       <View style={styles.title}>
-        <Text role="heading" variant="headline" numberOfLines={2}>
+        <Text role="heading" variant="headline" numberOfLines={isCompact ? 2 : 1}>
           {group.albumTitle}
         </Text>
         <Text variant="label" color="secondaryText" style={styles.count}>

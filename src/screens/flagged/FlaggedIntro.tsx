@@ -34,14 +34,14 @@ export function FlaggedIntro({ offPhoneItemCount }: { offPhoneItemCount: number 
           icon={HardDrive}
           tone="accent"
           title="Cleared your phone?"
-          message={`${formatCount(offPhoneItemCount)} of these are no longer on your phone. Keep all leaves their copies on the drive for good.`}
+          message={`${formatCount(offPhoneItemCount)} of these are no longer on your phone. Tap Keep all to leave them on the drive.`}
         />
       )}
       {destination && destination.state !== 'connected' && (
         <Banner
           icon={Unplug}
           title={`${destination.volumeName} isn't connected`}
-          message="You can keep copies now. Connect the drive to delete any."
+          message="Keeping works now. Deleting needs the drive."
         />
       )}
       {isLocked && (

@@ -1,5 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import { StyleSheet, View } from 'react-native';
+import type { FlaggedGroup } from '../../library/types';
 import { useCapabilities } from '../../queries/useDevice';
 import { useFlaggedItem } from '../../queries/useFlagged';
 import { Button, IconButton } from '../../ui/Button';
@@ -16,13 +17,13 @@ const THUMBNAIL_SIZE = 52;
 export const ITEM_ROW_HEIGHT = THUMBNAIL_SIZE + 2 * 10;
 
 interface FlaggedItemRowProps {
-  groupId: number;
+  group: FlaggedGroup;
   index: number;
   actions: FlaggedActions;
 }
 
-export function FlaggedItemRow({ groupId, index, actions }: FlaggedItemRowProps) {
-  const item = useFlaggedItem(groupId, index);
+export function FlaggedItemRow({ group, index, actions }: FlaggedItemRowProps) {
+  const item = useFlaggedItem(group.id, index);
   const capabilities = useCapabilities();
   const { isCompact } = useLayout();
 
@@ -35,6 +36,8 @@ export function FlaggedItemRow({ groupId, index, actions }: FlaggedItemRowProps)
     );
   }
 
+  // When a whole group has left the phone, the colour would single out nothing and only alarm.
+  const isHighlighted = !item.isOnPhone && group.offPhoneItemCount < group.itemCount;
   const selection = { scope: 'item', itemId: item.id } as const;
   return (
     <View style={styles.row}>
@@ -49,7 +52,7 @@ export function FlaggedItemRow({ groupId, index, actions }: FlaggedItemRowProps)
             <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
               {item.fileName}
             </Text>
-            <Text variant="caption" color={item.isOnPhone ? 'secondaryText' : 'warning'}>
+            <Text variant="caption" color={isHighlighted ? 'warning' : 'secondaryText'}>
               {item.isOnPhone ? 'Still on your phone' : 'No longer on your phone'}
             </Text>
           </View>

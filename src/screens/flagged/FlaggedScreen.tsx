@@ -31,7 +31,7 @@ function FlaggedList({ groups, actions }: { groups: FlaggedGroup[]; actions: Fla
       case 'item':
         return (
           <CardRow isFirst={row.index === 0} isLast={row.index === group.itemCount - 1}>
-            <FlaggedItemRow groupId={group.id} index={row.index} actions={actions} />
+            <FlaggedItemRow group={group} index={row.index} actions={actions} />
           </CardRow>
         );
       case 'expander':

@@ -12,12 +12,13 @@ import { useEntitlement, useProducts } from '../../queries/useEntitlement';
 import { Banner } from '../../ui/Banner';
 import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { EmptyState } from '../../ui/EmptyState';
 import { getErrorMessage } from '../../ui/errorMessages';
+import { IconTile } from '../../ui/Icon';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { radii, spacing, useColors } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { createPlanOptions, PLAN_ORDER } from './createPlanOptions';
 import { PaywallFooter } from './PaywallFooter';
 import { PaywallPitch } from './PaywallPitch';
@@ -34,9 +35,24 @@ function CloseButton({ onPress }: { onPress: () => void }) {
   );
 }
 
+function StoreErrorCard() {
+  const message = getErrorMessage('storeUnavailable', useCapabilities());
+  useAnnouncement(message);
+  return (
+    <Card style={styles.storeError}>
+      <IconTile icon={WifiOff} tone="warning" size={56} />
+      <Text variant="headline" align="center">
+        {message}
+      </Text>
+      <Text color="secondaryText" align="center">
+        Check your internet connection.
+      </Text>
+    </Card>
+  );
+}
+
 /** Closes itself once the app is bought, whether by a purchase, a restore or a store event. */
 export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>) {
-  const capabilities = useCapabilities();
   const { data: entitlement } = useEntitlement();
   const products = useProducts();
   const isFocused = useIsFocused();
@@ -70,16 +86,7 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>) {
             message="The store hasn't confirmed it for 7 days. Connect to the internet and tap Restore."
           />
         )}
-        {products.isError && (
-          <Card isFlush role="alert">
-            <EmptyState
-              icon={WifiOff}
-              tone="warning"
-              title={getErrorMessage('storeUnavailable', capabilities)}
-              message="Check your internet connection."
-            />
-          </Card>
-        )}
+        {products.isError && <StoreErrorCard />}
         {products.isPending && (
           <View style={styles.plans}>
             {PLAN_ORDER.map((productId) => (
@@ -118,6 +125,7 @@ const styles = StyleSheet.create({
   frame: { flex: 1 },
   close: { position: 'absolute' },
   closeDisc: { position: 'absolute', top: 6, right: 6, bottom: 6, left: 6, borderRadius: radii.pill },
+  storeError: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xxl },
   plans: { gap: spacing.sm },
   freeNote: { paddingHorizontal: spacing.lg },
 });

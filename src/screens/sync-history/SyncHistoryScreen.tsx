@@ -6,7 +6,7 @@ import { useRuns } from '../../queries/useRuns';
 import type { SyncRun } from '../../sync/types';
 import { CardRow } from '../../ui/CardRow';
 import { EmptyState } from '../../ui/EmptyState';
-import { formatBytes, formatDateTime } from '../../ui/format';
+import { formatDateTime } from '../../ui/format';
 import { IconTile } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { Screen, ScreenFrame, ScreenTitle, useContentStyle } from '../../ui/Screen';
@@ -25,16 +25,12 @@ function RunRow({ run }: { run: SyncRun }) {
       leading={<IconTile icon={icon} tone={tone} />}
       title={title}
       titleVariant="bodyStrong"
-      subtitle={run.copiedByteCount > 0 ? `${date} · ${formatBytes(run.copiedByteCount)}` : date}
+      subtitle={`${date} · ${formatRunName(run)}`}
       onPress={() => {
         if (run.state === 'scanning' || run.state === 'copying') navigation.navigate('SyncProgress');
         else navigation.navigate('SyncReport', { runId: run.id });
       }}
-    >
-      <Text variant="caption" color="secondaryText" numberOfLines={1}>
-        {formatRunName(run)}
-      </Text>
-    </ListRow>
+    />
   );
 }
 

@@ -15,6 +15,7 @@ import { spacing } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { RUN_KIND_NAMES } from '../sync-report/describeRun';
 import { AlbumQueue } from './AlbumQueue';
+import { DestinationCard } from './DestinationCard';
 import { ProgressCard } from './ProgressCard';
 import { useSampledValue } from './useSampledValue';
 
@@ -94,6 +95,7 @@ export function ActiveRunView({ snapshot }: { snapshot: SyncSnapshot }) {
       </View>
       <ProgressCard progress={progress} status={status} />
       <AlbumQueue progress={progress} />
+      {progress.albums.length <= 1 && <DestinationCard />}
     </Screen>
   );
 }

@@ -38,7 +38,7 @@ export function SpaceWarningView({
   const freeByteCount = useActiveDestination()?.freeByteCount ?? null;
   const previewAssetIds = useBackupStatus()?.previewAssetIds;
   const height = useIllustrationHeight(200);
-  const message = `The drive needs about ${formatBytes(missingByteCount)} more space. Free some up, choose fewer albums, or copy what fits now.`;
+  const message = `The drive needs about ${formatBytes(missingByteCount)} more space. Free some up, or copy what fits now.`;
   useDismissButton(null, run?.volumeName);
   useAnnouncement(`${TITLE}. ${message}`);
 
@@ -55,7 +55,7 @@ export function SpaceWarningView({
         title={TITLE}
         message={message}
       />
-      <ListSection footnote="Nothing on the drive is deleted to make room.">
+      <ListSection footnote="A sync leaves 50 MB free, and deletes nothing to make room.">
         <SizeRow
           title={`${formatQuantity(progress.itemCount - progress.processedItemCount, 'item')} to back up`}
           size={`${progress.isByteCountEstimated ? 'About ' : ''}${formatBytes(progress.byteCount - progress.processedByteCount)}`}

@@ -43,7 +43,8 @@ export function describeInterruption(
         };
       }
       return {
-        title: 'Drive disconnected — progress saved.',
+        // The no-break space moves the line break to the dash.
+        title: 'Drive disconnected — progress\u00A0saved.',
         message: 'Reconnect and tap Resume.',
         pill: { label: `Waiting for ${run.volumeName}`, tone: 'warning' },
         drive: 'unplugged',

@@ -16,7 +16,7 @@ import { Thumbnail } from '../../ui/Thumbnail';
 const COLLAPSED_ROW_COUNT = 3;
 
 function FailureRow({ failure, subtitle }: { failure: RunFailure; subtitle: string }) {
-  const fileName = failure.fileName ?? `An item in ${failure.albumTitle}`;
+  const fileName = failure.fileName ?? 'Photo or video';
   return (
     <ListRow
       title={failure.byteSize === null ? fileName : `${fileName} · ${formatBytes(failure.byteSize)}`}
@@ -41,7 +41,13 @@ function FailureGroup({ errorCode, failures }: { errorCode: ErrorCode; failures:
   const isSingle = failures.length === 1;
   return (
     <ListSection>
-      {!isSingle && <Text style={styles.reason}>{reason}</Text>}
+      {!isSingle && (
+        <ListRow
+          title={`${formatCount(failures.length)} items`}
+          titleVariant="bodyStrong"
+          subtitle={reason}
+        />
+      )}
       {failures.slice(0, rowCount).map((failure, index) => (
         <FailureRow key={index} failure={failure} subtitle={isSingle ? reason : failure.albumTitle} />
       ))}
@@ -89,6 +95,5 @@ export function FailureList({ failures, failedCount }: FailureListProps) {
 const styles = StyleSheet.create({
   thumbnail: { alignSelf: 'flex-start', marginVertical: spacing.xs },
   badge: { position: 'absolute', right: -5, bottom: -5 },
-  reason: { paddingHorizontal: spacing.lg, paddingVertical: 14 },
   footnote: { paddingHorizontal: spacing.lg },
 });

@@ -66,9 +66,7 @@ export function ReportDetails({ report, isLatest }: { report: RunReport; isLates
   return (
     <ListSection
       title="Details"
-      footnote={
-        run.albumId === null ? 'A photo counts as one item for each album folder it goes into.' : undefined
-      }
+      footnote={run.albumId === null ? 'A photo in two folders counts as two items.' : undefined}
     >
       {flaggedCount > 0 && (
         <ListRow

@@ -8,7 +8,7 @@ import type { RunReport, SyncRun } from '../../sync/types';
 import { Banner } from '../../ui/Banner';
 import { formatQuantity } from '../../ui/format';
 import { SectionTitle } from '../../ui/ListSection';
-import { getUnfinishedCount } from './describeRun';
+import { getUnfinishedCount, RUN_KIND_NAMES } from './describeRun';
 import { FailureList } from './FailureList';
 
 function CloudOnlyBanner({ run }: { run: SyncRun }) {
@@ -19,7 +19,7 @@ function CloudOnlyBanner({ run }: { run: SyncRun }) {
       title={`${formatQuantity(run.cloudOnlyCount, 'original is', 'originals are')} only in iCloud`}
       message={
         run.wasOffline
-          ? 'Your phone was offline, so nothing could be downloaded. Connect to the internet and try again.'
+          ? 'Your phone was offline. Connect to the internet and try again.'
           : 'This phone holds only a smaller version, which is never copied in place of the original.'
       }
     />
@@ -63,7 +63,7 @@ export function ReportProblems({ report: { run, failures } }: { report: RunRepor
           message={
             isCompleted
               ? "Your phone didn't have the files ready, which can happen just after taking a photo. Try again in a moment."
-              : 'It ended before reaching the last item.'
+              : `The ${RUN_KIND_NAMES[run.kind].toLowerCase()} ended early.`
           }
         />
       )}

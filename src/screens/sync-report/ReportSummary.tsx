@@ -20,7 +20,7 @@ function formatOutcome(run: SyncRun, capabilities: Capabilities): string {
   if (run.kind !== 'sync') {
     return `Checked ${formatQuantity(run.copiedCount + run.skippedCount + run.failedCount, 'item')} in ${duration}.`;
   }
-  if (run.copiedCount > 0) return `${formatBytes(run.copiedByteCount)} in ${duration}.`;
+  if (run.copiedCount > 0) return `Copied ${formatBytes(run.copiedByteCount)} in ${duration}.`;
   if (run.skippedCount === 0) return 'Nothing was copied.';
   return `${formatQuantity(run.skippedCount, 'item was', 'items were')} already backed up.`;
 }
@@ -36,6 +36,7 @@ function getStats(run: SyncRun): Stat[] {
       { label: 'Copied', count: run.copiedCount },
       { label: 'Skipped', count: run.skippedCount },
       failed,
+      ...(run.cloudOnlyCount > 0 ? [{ label: 'In iCloud', count: run.cloudOnlyCount }] : []),
     ];
   }
   const newItemCount = run.copiedCount - run.repairedCount;
@@ -55,7 +56,7 @@ interface ReportSummaryProps {
 export function ReportSummary({ report: { run, previewAssetIds }, isSafeToUnplug }: ReportSummaryProps) {
   const { title, tone, icon } = getRunHeadline(run);
   const outcome = formatOutcome(run, useCapabilities());
-  const height = useIllustrationHeight(148);
+  const height = useIllustrationHeight(140);
   useAnnouncement(title);
 
   const illustration =
@@ -73,7 +74,7 @@ export function ReportSummary({ report: { run, previewAssetIds }, isSafeToUnplug
       <StatusHero
         illustration={illustration}
         title={title}
-        message={isSafeToUnplug ? `${outcome} It's safe to unplug the drive.` : outcome}
+        message={isSafeToUnplug ? `${outcome}\nIt's safe to unplug the drive.` : outcome}
       />
       <Card>
         <StatRow stats={getStats(run)} />

@@ -4,18 +4,35 @@ import { useDismissButton } from '../../navigation/useDismissButton';
 import { useActiveDestination } from '../../queries/useDestinations';
 import { useRunReport, useRuns } from '../../queries/useRuns';
 import { useIsRunActive } from '../../queries/useSyncSnapshot';
+import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
-import { ReportActions } from './ReportActions';
 import { ReportDetails } from './ReportDetails';
 import { ReportProblems } from './ReportProblems';
 import { ReportSummary } from './ReportSummary';
+import { useReportActions, type ReportContext } from './useReportActions';
+
+function Report(context: ReportContext) {
+  const { report, isLatest, isDriveConnected } = context;
+  const [mainAction, ...otherActions] = useReportActions(context);
+  const isRunActive = useIsRunActive();
+  const isSafeToUnplug = isLatest && isDriveConnected && !isRunActive && report.run.state === 'completed';
+  return (
+    <Screen footer={mainAction && <Button {...mainAction} />}>
+      <ReportSummary report={report} isSafeToUnplug={isSafeToUnplug} />
+      <ReportProblems report={report} />
+      <ReportDetails report={report} isLatest={isLatest} />
+      {otherActions.map((action) => (
+        <Button key={action.label} {...action} />
+      ))}
+    </Screen>
+  );
+}
 
 export function SyncReportScreen({ route }: RootScreenProps<'SyncReport'>) {
   const report = useRunReport(route.params.runId);
   const { data: runs } = useRuns();
   const destination = useActiveDestination();
-  const isRunActive = useIsRunActive();
   useDismissButton('Done');
 
   if (report === undefined || runs === undefined || destination === undefined) return <Screen />;
@@ -31,17 +48,8 @@ export function SyncReportScreen({ route }: RootScreenProps<'SyncReport'>) {
     );
   }
 
-  const { run } = report;
-  const isLatest = runs[0]?.id === run.id;
-  const isDriveConnected = destination?.id === run.destinationId && destination.state === 'connected';
-  const isSafeToUnplug = isLatest && isDriveConnected && !isRunActive && run.state === 'completed';
+  const isDriveConnected = destination?.id === report.run.destinationId && destination.state === 'connected';
   return (
-    <Screen
-      footer={<ReportActions report={report} isLatest={isLatest} isDriveConnected={isDriveConnected} />}
-    >
-      <ReportSummary report={report} isSafeToUnplug={isSafeToUnplug} />
-      <ReportProblems report={report} />
-      <ReportDetails report={report} isLatest={isLatest} />
-    </Screen>
+    <Report report={report} isLatest={runs[0]?.id === report.run.id} isDriveConnected={isDriveConnected} />
   );
 }

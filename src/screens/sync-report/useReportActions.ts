@@ -1,10 +1,11 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import type { ComponentProps } from 'react';
 import { useRootNavigation } from '../../navigation/routes';
 import type { ErrorCode } from '../../ports/errors';
 import { useRunActions } from '../../queries/useRunActions';
 import { useOpenFileBrowser } from '../../queries/useRuns';
 import type { RunReport } from '../../sync/types';
-import { Button, type Action } from '../../ui/Button';
+import type { Action, Button } from '../../ui/Button';
 
 const FAT32_ERROR_CODES: ErrorCode[] = ['fileTooLarge', 'directoryFull'];
 /** The same run on the same drive would fail with these again. */
@@ -43,33 +44,41 @@ function useNextRunAction({ run, failures }: RunReport): Action | null {
   return null;
 }
 
-interface ReportActionsProps {
+export interface ReportContext {
   report: RunReport;
   /** Only the latest run can be resumed or tried again. */
   isLatest: boolean;
   isDriveConnected: boolean;
 }
 
-export function ReportActions({ report, isLatest, isDriveConnected }: ReportActionsProps) {
+/** The most useful action first. */
+export function useReportActions({
+  report,
+  isLatest,
+  isDriveConnected,
+}: ReportContext): ComponentProps<typeof Button>[] {
   const navigation = useRootNavigation();
   const openFileBrowser = useOpenFileBrowser();
   const nextRunAction = useNextRunAction(report);
-  const needsExfat = report.failures.some(({ errorCode }) => FAT32_ERROR_CODES.includes(errorCode));
-  return (
-    <>
-      {isLatest && nextRunAction && <Button {...nextRunAction} />}
-      {needsExfat && (
-        <Button
-          label="How to format a drive as exFAT"
-          variant="secondary"
-          onPress={() => {
-            navigation.navigate('Help', { topic: 'drives' });
-          }}
-        />
-      )}
-      {isDriveConnected && !needsExfat && (
-        <Button label="Show in Files" variant="secondary" icon={FolderOpen} onPress={openFileBrowser} />
-      )}
-    </>
-  );
+
+  const actions: ComponentProps<typeof Button>[] = [];
+  if (isLatest && nextRunAction !== null) actions.push(nextRunAction);
+  if (report.failures.some(({ errorCode }) => FAT32_ERROR_CODES.includes(errorCode))) {
+    actions.push({
+      label: 'How to format a drive as exFAT',
+      variant: 'secondary',
+      onPress: () => {
+        navigation.navigate('Help', { topic: 'drives' });
+      },
+    });
+  }
+  if (isDriveConnected) {
+    actions.push({
+      label: 'Show in Files',
+      variant: 'secondary',
+      icon: FolderOpen,
+      onPress: openFileBrowser,
+    });
+  }
+  return actions;
 }
