@@ -1,7 +1,7 @@
 import { loadLibraryDirectory } from '../fakes/library/loadLibraryDirectory';
 import { parseOptions, USAGE, type SyncOptions } from './options';
 import { printError, printSummary } from './output';
-import { resolveAlbumIds, runSync } from './runSync';
+import { createCliServices, resolveAlbumIds, runSync } from './runSync';
 
 function readOptions(): SyncOptions {
   try {
@@ -19,7 +19,7 @@ async function main(): Promise<void> {
   if (albumIds.length === 0) console.error('The library has no album. --album-id ALL backs up every photo.');
 
   const startTime = performance.now();
-  const run = await runSync(options, library, albumIds);
+  const run = await runSync(createCliServices(options, library), options, albumIds);
   printSummary(run, performance.now() - startTime);
   if (run.state === 'completed') process.exitCode = 0;
 }

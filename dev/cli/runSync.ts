@@ -1,9 +1,10 @@
 import path from 'node:path';
 import { createApplication } from '../../src/application/createApplication';
 import { ALL_PHOTOS_ID } from '../../src/library/allPhotos';
+import type { Services } from '../../src/ports/services';
 import type { SyncRun } from '../../src/sync/types';
 import { chooseDestination, executeRun, selectAlbums } from '../applicationDriver';
-import { createFakeServices } from '../fakes/createFakeServices';
+import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import type { LibraryData } from '../fakes/library/libraryData';
 import type { SyncOptions } from './options';
 import { printReport, reportProgress } from './output';
@@ -20,11 +21,7 @@ export function resolveAlbumIds(library: LibraryData, requestedIds: string[] | n
   return requestedIds ?? albumIds;
 }
 
-export async function runSync(
-  options: SyncOptions,
-  library: LibraryData,
-  albumIds: string[],
-): Promise<SyncRun> {
+export function createCliServices(options: SyncOptions, library: LibraryData): FakeServices {
   const services = createFakeServices({
     dataDirectory: options.dataDirectory,
     library,
@@ -35,7 +32,14 @@ export async function runSync(
   const directory = options.destinationDirectory;
   services.drive.addVolume({ directory, name: path.basename(directory) });
   services.purchases.activateProduct('pro_lifetime');
+  return services;
+}
 
+export async function runSync(
+  services: Services,
+  options: SyncOptions,
+  albumIds: string[],
+): Promise<SyncRun> {
   const application = await createApplication(services);
   await application.entitlement.refreshEntitlement();
   await application.updateSettings(options.settings);
