@@ -2,9 +2,11 @@ import { setImmediate } from 'node:timers/promises';
 import Libsql from 'libsql';
 import type { SqlDriver, SqlValue } from '../../src/ports/sqlDriver';
 
-/** libsql binds every number as REAL, whereas op-sqlite binds a whole number as INTEGER. */
+/** libsql binds every number as REAL, whereas op-sqlite binds a 32-bit integer as INTEGER. */
 function convertParameter(value: SqlValue): SqlValue | bigint {
-  return typeof value === 'number' && Number.isSafeInteger(value) ? BigInt(value) : value;
+  const isInt32 =
+    typeof value === 'number' && Number.isInteger(value) && value >= -(2 ** 31) && value < 2 ** 31;
+  return isInt32 ? BigInt(value) : value;
 }
 
 export class LibsqlDriver implements SqlDriver {
