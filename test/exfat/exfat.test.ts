@@ -1,14 +1,18 @@
 import { execSync } from 'node:child_process';
+import { ExfatImage } from '../../dev/exfatImage';
 import { createLivePhoto, createPhoto, createPhotos } from '../support/assets';
+import { addCleanupTask, createTemporaryDirectory } from '../support/cleanup';
 import { createTestApp, type TestAppOptions } from '../support/testApp';
-import { ExfatImage } from './exfatImage';
 
 const MEBIBYTE = 1024 * 1024;
 
 let image: ExfatImage;
 
 function createApp(options: TestAppOptions, imageSizeInMebibytes = 2048) {
-  image = new ExfatImage(imageSizeInMebibytes);
+  image = new ExfatImage(createTemporaryDirectory(), imageSizeInMebibytes);
+  addCleanupTask(() => {
+    image.unmount();
+  });
   return createTestApp({ ...options, volume: { directory: image.mountDirectory }, shouldFsync: true });
 }
 
