@@ -109,15 +109,14 @@ test('a deletion after the trial opens the Paywall before any confirmation', asy
   expect(app.fakes.dialogs.confirmations).toEqual([]);
 });
 
-test('an expanded group of 300 copies mounts only a screenful of rows', async () => {
+test('a group of 300 copies mounts only a screenful of rows', async () => {
   const photos = createPhotos(301);
   const app = await createOnboardedApp({ albums: { Trip: photos } });
   await app.runSync();
   app.fakes.photoLibrary.removeAssets(getAssetIds(photos.slice(1)));
   await app.runSync();
-  await showFlaggedCopies(app);
 
-  await pressButton('Show all 300');
+  await showFlaggedCopies(app);
 
   await waitFor(() => {
     expect(screen.getAllByText('No longer on your phone').length).toBeGreaterThan(5);

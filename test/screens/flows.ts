@@ -15,6 +15,7 @@ export async function openAlbum(title: string): Promise<void> {
   await openTab('Albums');
   await screen.findByText('Year/Month folders');
   layOutLists();
+  layOutRows();
   await pressButton(new RegExp(`^${title}`));
   await screen.findByRole('button', { name: 'Deep compare' });
   layOutLists();

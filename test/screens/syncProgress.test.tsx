@@ -111,10 +111,11 @@ test('copying what fits ends with Drive full', async () => {
 
 test('an unexpected failure can be tried again', async () => {
   const app = await createOnboardedApp({ albums: { Trip: createPhotos(2) } });
-  jest
-    .spyOn(app.fakes.photoLibrary, 'listResources')
-    .mockRejectedValueOnce(new AppError('unknown', 'injected'));
   await renderApp(app);
+  await screen.findByText('2 new to back up');
+  jest
+    .spyOn(app.fakes.photoLibrary, 'getLibraryState')
+    .mockRejectedValueOnce(new AppError('unknown', 'injected'));
   await pressButton('Sync All');
   await screen.findByRole('heading', { name: "Sync didn't finish" });
 

@@ -142,7 +142,12 @@ export const syncProgressScenarios: Scenario[] = [
   },
   {
     name: 'progress-failed',
-    arrange: [...THREE_ALBUMS, failCalls('photoLibrary.listResources', 'unknown')],
-    steps: [SYNC_ALL, waitForText('Something unexpected')],
+    arrange: THREE_ALBUMS,
+    steps: [
+      waitForText('to back up'),
+      failCalls('photoLibrary.getLibraryState', 'unknown'),
+      SYNC_ALL,
+      waitForText('Something unexpected'),
+    ],
   },
 ];

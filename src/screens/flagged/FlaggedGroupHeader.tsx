@@ -9,12 +9,12 @@ import { createGroupConfirmation } from './deletionConfirmations';
 import type { FlaggedActions } from './useFlaggedActions';
 
 export function FlaggedGroupHeader({ group, actions }: { group: FlaggedGroup; actions: FlaggedActions }) {
-  const { isCompact } = useLayout();
+  const { hasLargeText } = useLayout();
   const selection = { scope: 'group', groupId: group.id } as const;
   return (
-    <View style={[styles.header, isCompact ? styles.stacked : styles.line]}>
+    <View style={[styles.header, hasLargeText ? styles.stacked : styles.line]}>
       <View style={styles.title}>
-        <Text role="heading" variant="headline" numberOfLines={isCompact ? 2 : 1}>
+        <Text role="heading" variant="headline" numberOfLines={hasLargeText ? 2 : 1}>
           {group.albumTitle}
         </Text>
         <Text variant="label" color="secondaryText" style={styles.count}>

@@ -14,6 +14,7 @@ import { createItemConfirmation } from './deletionConfirmations';
 import type { FlaggedActions } from './useFlaggedActions';
 
 const THUMBNAIL_SIZE = 52;
+const COMPACT_THUMBNAIL_SIZE = 40;
 export const ITEM_ROW_HEIGHT = THUMBNAIL_SIZE + 2 * 10;
 
 interface FlaggedItemRowProps {
@@ -25,12 +26,13 @@ interface FlaggedItemRowProps {
 export function FlaggedItemRow({ group, index, actions }: FlaggedItemRowProps) {
   const item = useFlaggedItem(group.id, index);
   const capabilities = useCapabilities();
-  const { isCompact } = useLayout();
+  const { isCompact, hasLargeText } = useLayout();
+  const thumbnailSize = isCompact ? COMPACT_THUMBNAIL_SIZE : THUMBNAIL_SIZE;
 
   if (item === undefined) {
     return (
       <View style={[styles.row, styles.description]}>
-        <Placeholder width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} radius={radii.cover} />
+        <Placeholder width={thumbnailSize} height={thumbnailSize} radius={radii.cover} />
         <Placeholder width="40%" height={14} />
       </View>
     );
@@ -41,12 +43,12 @@ export function FlaggedItemRow({ group, index, actions }: FlaggedItemRowProps) {
   const selection = { scope: 'item', itemId: item.id } as const;
   return (
     <View style={styles.row}>
-      <View style={!isCompact && styles.line}>
-        <View style={[styles.description, !isCompact && styles.flexible]}>
+      <View style={!hasLargeText && styles.line}>
+        <View style={[styles.description, !hasLargeText && styles.flexible]}>
           <Thumbnail
             assetId={item.isOnPhone ? item.assetId : null}
             relativePath={item.relativePath}
-            size={THUMBNAIL_SIZE}
+            size={thumbnailSize}
           />
           <View style={styles.flexible}>
             <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">

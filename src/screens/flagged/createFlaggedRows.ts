@@ -12,7 +12,10 @@ export type FlaggedRow =
 export function createFlaggedRows(groups: FlaggedGroup[], expandedGroupIds: number[]): FlaggedRow[] {
   const rows: FlaggedRow[] = [];
   for (const group of groups) {
-    const isCollapsed = group.itemCount > MAX_UNCOLLAPSED_ITEM_COUNT && !expandedGroupIds.includes(group.id);
+    const isCollapsed =
+      groups.length > 1 &&
+      group.itemCount > MAX_UNCOLLAPSED_ITEM_COUNT &&
+      !expandedGroupIds.includes(group.id);
     const rowCount = isCollapsed ? COLLAPSED_ITEM_COUNT : group.itemCount;
     rows.push({ type: 'header', group });
     for (let index = 0; index < rowCount; index += 1) rows.push({ type: 'item', group, index });

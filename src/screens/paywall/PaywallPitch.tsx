@@ -7,11 +7,13 @@ import { PhotoStack } from '../../ui/illustrations/PhotoStack';
 import { StatusHero, useIllustrationHeight } from '../../ui/StatusHero';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
+import { useLayout } from '../../ui/useLayout';
 
 export function PaywallPitch() {
   const { hasDesktopEdition } = useCapabilities();
   const previewAssetIds = useBackupStatus()?.previewAssetIds;
-  const photoHeight = useIllustrationHeight(120);
+  const photoHeight = useIllustrationHeight(132);
+  const { isCompact } = useLayout();
   const benefits = [
     'Unlimited backups to your own drives',
     'Auto-sync and deep compare',
@@ -27,7 +29,7 @@ export function PaywallPitch() {
         {benefits.map((benefit) => (
           <View key={benefit} style={styles.benefit}>
             <Icon icon={Check} color="success" size={18} strokeWidth={2.6} />
-            <Text>{benefit}</Text>
+            <Text variant={isCompact ? 'caption' : 'body'}>{benefit}</Text>
           </View>
         ))}
       </View>
@@ -36,7 +38,7 @@ export function PaywallPitch() {
 }
 
 const styles = StyleSheet.create({
-  pitch: { gap: spacing.sm, paddingBottom: spacing.xs },
+  pitch: { gap: spacing.sm, paddingBottom: spacing.sm },
   benefits: { alignSelf: 'center', maxWidth: '100%', gap: spacing.sm },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

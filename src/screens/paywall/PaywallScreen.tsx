@@ -19,6 +19,7 @@ import { Text } from '../../ui/Text';
 import { radii, spacing, useColors } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { useLayout } from '../../ui/useLayout';
 import { createPlanOptions, PLAN_ORDER } from './createPlanOptions';
 import { PaywallFooter } from './PaywallFooter';
 import { PaywallPitch } from './PaywallPitch';
@@ -55,6 +56,7 @@ function StoreErrorCard() {
 export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>) {
   const { data: entitlement } = useEntitlement();
   const products = useProducts();
+  const { hasLargeText } = useLayout();
   const isFocused = useIsFocused();
   const [selectedProductId, setSelectedProductId] = useState<ProductId | null>(null);
 
@@ -76,7 +78,7 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>) {
   );
   return (
     <View style={styles.frame}>
-      <Screen kind="fullScreen" footer={footer}>
+      <Screen kind="fullScreen" footer={!hasLargeText && footer} contentStyle={styles.content}>
         <PaywallPitch />
         {entitlement?.status === 'free' && entitlement.isGraceExpired && (
           <Banner
@@ -111,6 +113,7 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>) {
         <Text variant="caption" color="secondaryText" align="center" style={styles.freeNote}>
           Browsing albums and backup status stays free, and your files are always yours.
         </Text>
+        {hasLargeText && footer}
       </Screen>
       <CloseButton
         onPress={() => {
@@ -123,6 +126,7 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>) {
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
+  content: { justifyContent: 'center' },
   close: { position: 'absolute' },
   closeDisc: { position: 'absolute', top: 6, right: 6, bottom: 6, left: 6, borderRadius: radii.pill },
   storeError: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xxl },

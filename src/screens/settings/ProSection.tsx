@@ -65,7 +65,7 @@ function RestoreRow() {
 export function ProSection({ entitlement }: { entitlement: Entitlement }) {
   const navigation = useRootNavigation();
   const openSubscriptionManagement = useOpenSubscriptionManagement();
-  const { isCompact } = useLayout();
+  const { hasLargeText } = useLayout();
   const isGraceExpired = entitlement.status === 'free' && entitlement.isGraceExpired;
   const upgradeButton = !isPurchased(entitlement) && !isGraceExpired && (
     <Button
@@ -82,9 +82,9 @@ export function ProSection({ entitlement }: { entitlement: Entitlement }) {
         {...describePlan(entitlement)}
         titleVariant="headline"
         leading={<IconTile icon={Sparkles} tone={isPurchased(entitlement) ? 'success' : 'accent'} />}
-        control={!isCompact && upgradeButton}
+        control={!hasLargeText && upgradeButton}
       >
-        {isCompact && <View style={styles.stackedButton}>{upgradeButton}</View>}
+        {hasLargeText && <View style={styles.stackedButton}>{upgradeButton}</View>}
       </ListRow>
       {entitlement.status === 'pro' && entitlement.plan !== 'lifetime' && (
         <ListRow title="Manage subscription" onPress={openSubscriptionManagement} />

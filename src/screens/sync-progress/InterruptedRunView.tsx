@@ -86,7 +86,7 @@ export function InterruptedRunView({ run, progress }: InterruptedRunViewProps) {
       <PhotosOnDrive assetIds={progress.recentAssetIds} height={height} light={drive} />
     );
   return (
-    <Screen footer={footer}>
+    <Screen footer={footer} contentStyle={styles.content}>
       <FadeIn key={title}>
         <StatusHero illustration={illustration} title={title} message={message} />
       </FadeIn>
@@ -98,5 +98,6 @@ export function InterruptedRunView({ run, progress }: InterruptedRunViewProps) {
 }
 
 const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
   unplugged: { justifyContent: 'center' },
 });

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useDismissButton } from '../../navigation/useDismissButton';
 import { useBackupStatus } from '../../queries/useBackupStatus';
 import { useActiveDestination } from '../../queries/useDestinations';
@@ -12,10 +13,12 @@ import { Screen } from '../../ui/Screen';
 import { StatusHero, useIllustrationHeight } from '../../ui/StatusHero';
 import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { useLayout } from '../../ui/useLayout';
 
 const TITLE = "This won't all fit";
 
 function SizeRow({ title, size }: { title: string; size: string }) {
+  if (useLayout().isCompact) return <ListRow title={size} titleVariant="bodyStrong" subtitle={title} />;
   return (
     <ListRow
       title={title}
@@ -49,7 +52,7 @@ export function SpaceWarningView({
     </>
   );
   return (
-    <Screen footer={footer}>
+    <Screen footer={footer} contentStyle={styles.content}>
       <StatusHero
         illustration={<PhotosOnDrive assetIds={previewAssetIds} height={height} light="warning" />}
         title={TITLE}
@@ -65,3 +68,7 @@ export function SpaceWarningView({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+});

@@ -34,7 +34,8 @@ export function describeInterruption(
 
   switch (run.interruptionReason ?? 'system') {
     case 'driveDisconnected':
-      if (destination?.state === 'connected') {
+      // A connection that was verified before the run ended says nothing about the drive now.
+      if (destination?.state === 'connected' && destination.lastVerifiedAt > (run.endedAt ?? 0)) {
         return {
           title: 'Drive reconnected',
           message: 'Tap Resume to continue from where it stopped.',
@@ -43,8 +44,7 @@ export function describeInterruption(
         };
       }
       return {
-        // The no-break space moves the line break to the dash.
-        title: 'Drive disconnected — progress\u00A0saved.',
+        title: 'Drive disconnected —\nprogress saved.',
         message: 'Reconnect and tap Resume.',
         pill: { label: `Waiting for ${run.volumeName}`, tone: 'warning' },
         drive: 'unplugged',
