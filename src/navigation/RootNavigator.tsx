@@ -49,6 +49,8 @@ export function RootNavigator() {
       <Stack.Navigator
         screenOptions={{
           title: '',
+          // An empty title would still be a heading to screen readers.
+          headerTitle: () => null,
           headerBackButtonDisplayMode: 'minimal',
           headerShadowVisible: false,
           headerStyle: { backgroundColor: colors.background },

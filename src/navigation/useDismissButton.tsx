@@ -9,7 +9,7 @@ export function useDismissButton(label: string | null, title = ''): void {
   useLayoutEffect(() => {
     navigation.setOptions({
       title,
-      headerTitleAlign: 'center',
+      headerTitle: title === '' ? () => null : title,
       headerBackVisible: false,
       headerLeft: () => null,
       headerRight: () =>

@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider, type Query } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider, type Query } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import type { Application } from '../application/types';
 import type { Capabilities } from '../ports/device';
@@ -7,6 +7,17 @@ import { getErrorMessage } from '../ui/errorMessages';
 import { showToast } from '../ui/toast';
 
 const ApplicationContext = createContext<Application | null>(null);
+
+const pendingNotifications: (() => void)[] = [];
+
+// By default each query result is its own synchronous React commit. A screenful of thumbnails that
+// arrive together would exceed React's limit of 50 consecutive commits, so they share one.
+notifyManager.setScheduler((notification) => {
+  if (pendingNotifications.push(notification) > 1) return;
+  setTimeout(() => {
+    for (const notify of pendingNotifications.splice(0)) notify();
+  }, 0);
+});
 
 function createQueryClient(capabilities: Capabilities): QueryClient {
   return new QueryClient({

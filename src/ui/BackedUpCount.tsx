@@ -29,5 +29,5 @@ export function BackedUpCount({ counts: { backedUpCount, itemCount }, variant }:
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  row: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: spacing.xs },
 });

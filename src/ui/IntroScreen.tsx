@@ -2,6 +2,7 @@ import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 import { Screen } from './Screen';
 import { spacing } from './theme';
+import { useLayout } from './useLayout';
 
 const MAX_INTRO_WIDTH = 440;
 
@@ -9,9 +10,17 @@ const MAX_INTRO_WIDTH = 440;
 export function IntroScreen(
   screenProps: Pick<ComponentProps<typeof Screen>, 'kind' | 'footer' | 'children'>,
 ) {
-  return <Screen {...screenProps} maxContentWidth={MAX_INTRO_WIDTH} contentStyle={styles.content} />;
+  const { isCompact } = useLayout();
+  return (
+    <Screen
+      {...screenProps}
+      maxContentWidth={MAX_INTRO_WIDTH}
+      contentStyle={[styles.content, isCompact && styles.compactContent]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   content: { justifyContent: 'center', gap: spacing.xl },
+  compactContent: { gap: spacing.lg },
 });

@@ -35,14 +35,16 @@ export function ScreenFrame({
     <View style={[styles.frame, frameStyle]}>
       {children}
       {footer && (
-        <View
-          style={[
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={styles.footerFrame}
+          contentContainerStyle={[
             styles.footer,
             { maxWidth: maxContentWidth, paddingBottom: Math.max(insets.bottom, spacing.lg) },
           ]}
         >
           {footer}
-        </View>
+        </ScrollView>
       )}
     </View>
   );
@@ -136,6 +138,8 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     minHeight: MIN_TOUCH_SIZE,
   },
+  // With large text on a small phone, the footer scrolls instead of covering the content.
+  footerFrame: { flexGrow: 0, flexShrink: 0, maxHeight: '55%' },
   footer: {
     width: '100%',
     alignSelf: 'center',

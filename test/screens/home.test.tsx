@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { ALL_PHOTOS_ID } from '../../src/library/allPhotos';
 import { createPhoto, createPhotos } from '../support/assets';
+import { addCleanupTask } from '../support/cleanup';
 import type { TestApp, TestAppOptions } from '../support/testApp';
 import { holdCalls } from './interceptors';
 import { createOnboardedApp, pressButton, renderApp } from './renderApp';
@@ -31,6 +33,20 @@ describe('headline', () => {
     expect(await screen.findByText('Checking for new photos…')).toBeOnTheScreen();
   });
 
+  test('says so when the library cannot be checked', async () => {
+    // The application logs a failed background scan.
+    const warnSpy = jest.spyOn(console, 'warn').mockImplementation();
+    addCleanupTask(() => {
+      warnSpy.mockRestore();
+    });
+
+    await renderApp(await createSyncedApp(), (call, proceed) =>
+      call.methodName === 'getLibraryState' ? Promise.reject(new Error('injected')) : proceed(),
+    );
+
+    expect(await screen.findByText("Couldn't check your photos")).toBeOnTheScreen();
+  });
+
   test('counts a photo that is taken while Home is open', async () => {
     const app = await createSyncedApp();
     await renderApp(app);
@@ -57,6 +73,14 @@ describe('headline', () => {
 });
 
 describe('runs', () => {
+  test('shows what is selected before the first sync', async () => {
+    const albums = { Trip: [createPhoto('IMG_1')], Work: [createPhoto('IMG_2')] };
+
+    await renderApp(await createOnboardedApp({ albums, selectedAlbumIds: [ALL_PHOTOS_ID, 'Trip'] }));
+
+    expect(await screen.findByText('All Photos and 1 album')).toBeOnTheScreen();
+  });
+
   test('shows the counts of the last sync', async () => {
     await renderApp(await createSyncedApp());
 
@@ -171,6 +195,16 @@ describe('photo access', () => {
 
     expect(await screen.findByText(/^Only the selected photos will be backed up/)).toBeOnTheScreen();
     expect(screen.queryByText('Everything is backed up')).not.toBeOnTheScreen();
+  });
+
+  test('asks again when Android would remove photo locations', async () => {
+    const app = await createSyncedApp({ platform: 'android' });
+    app.fakes.photoLibrary.setPermission('redacted');
+    await renderApp(app);
+
+    await pressButton('Allow photo locations');
+
+    expect(app.fakes.photoLibrary.getData().permission).toBe('full');
   });
 
   test('denied access blocks syncing and keeps the status', async () => {

@@ -65,7 +65,7 @@ export const albumScenarios: Scenario[] = [
     name: 'albums-list',
     isMain: true,
     arrange: PARTLY_SYNCED,
-    steps: [OPEN_ALBUMS, waitForText('stored twice')],
+    steps: [OPEN_ALBUMS, waitForText('80 / 86')],
   },
   {
     name: 'albums-search',
@@ -112,13 +112,13 @@ export const albumScenarios: Scenario[] = [
     name: 'album-grid',
     isMain: true,
     arrange: EVERY_STATUS,
-    steps: [...OPEN_DOLOMITES, waitForText('Pending 2')],
+    steps: [...OPEN_DOLOMITES, waitForText(', Failed')],
   },
   {
     name: 'album-all-photos',
     isMain: true,
     arrange: PARTLY_SYNCED,
-    steps: [OPEN_ALBUMS, tap('button', 'All Photos'), waitForText('Pending 6')],
+    steps: [OPEN_ALBUMS, tap('button', 'All Photos'), waitForText(', Pending')],
   },
   ...['Pending', 'Failed', 'In iCloud', 'Flagged'].map((label) => ({
     name: `album-filter-${label.toLowerCase().replace(' ', '-')}`,
@@ -138,17 +138,17 @@ export const albumScenarios: Scenario[] = [
   {
     name: 'album-long-title',
     arrange: [removeAlbums(), addAlbum(LONG_TITLE, 12), ...ONBOARDED],
-    steps: [OPEN_ALBUMS, tap('button', 'Grandma'), waitForText('Pending 12')],
+    steps: [OPEN_ALBUMS, tap('button', 'Grandma'), waitForText(', Pending')],
   },
   {
     name: 'album-six-digit-count',
     arrange: UNUSUAL_ALBUMS,
-    steps: [OPEN_ALBUMS, tap('button', 'Every scan'), waitForText('Pending 120,000')],
+    steps: [OPEN_ALBUMS, tap('button', 'Every scan'), waitForText(', Pending')],
   },
   {
     name: 'album-locked',
     arrange: EXPIRED,
-    steps: [...OPEN_DOLOMITES, waitForText('deep compare need Pro')],
+    steps: [...OPEN_DOLOMITES, waitForText('deep compare need Pro'), waitForText(', Pending')],
   },
   {
     name: 'album-item',

@@ -7,6 +7,7 @@ import {
   deleteFromPhone,
   emptyLibrary,
   EXPIRED,
+  failCalls,
   holdCalls,
   holdRunAt,
   interruptSyncAt,
@@ -51,6 +52,11 @@ export const homeScenarios: Scenario[] = [
   { ...createScenario('no-destination', ONBOARDED, 'keep'), isMain: true },
   createScenario('no-album-selected', [...CONNECTED, selectAlbums([])], 'No albums selected'),
   createScenario('empty-library', [emptyLibrary(), ...CONNECTED], 'No photos on this phone'),
+  createScenario(
+    'scan-failed',
+    [...SYNCED, failCalls('photoLibrary.getLibraryState', 'unknown')],
+    "Couldn't check your photos",
+  ),
   createScenario('first-sync', CONNECTED, 'Sync copies the originals'),
   {
     ...createScenario(

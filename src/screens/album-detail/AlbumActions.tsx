@@ -1,4 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
+import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { AlbumSummary } from '../../library/types';
 import { useRootNavigation } from '../../navigation/routes';
@@ -11,6 +12,7 @@ import type { RunKind } from '../../sync/types';
 import { Button } from '../../ui/Button';
 import { Footnote } from '../../ui/Footnote';
 import { spacing } from '../../ui/theme';
+import { useLayout } from '../../ui/useLayout';
 
 export function AlbumActions({ album }: { album: AlbumSummary }) {
   const navigation = useRootNavigation();
@@ -19,6 +21,7 @@ export function AlbumActions({ album }: { album: AlbumSummary }) {
   const isRunActive = useIsRunActive();
   const isLocked = useEntitlement().data?.status === 'free';
   const { startRun } = useRunActions();
+  const { isCompact } = useLayout();
 
   if (isRunActive || destination === null) {
     return (
@@ -30,7 +33,8 @@ export function AlbumActions({ album }: { album: AlbumSummary }) {
       />
     );
   }
-  const createButtonProps = (kind: RunKind) => ({
+  const createButtonProps = (kind: RunKind): Omit<ComponentProps<typeof Button>, 'label'> => ({
+    size: isCompact ? 'small' : 'large',
     isDisabled: permission !== undefined && !canReadPhotos(permission),
     style: styles.button,
     onPress: () => {
@@ -49,6 +53,6 @@ export function AlbumActions({ album }: { album: AlbumSummary }) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   button: { flexGrow: 1 },
 });

@@ -18,18 +18,17 @@ import { AlbumActions } from './AlbumActions';
 import { AlbumHeader } from './AlbumHeader';
 import { getFilteredCount, type ItemFilter } from './FilterChips';
 import { GRID_GAP, GridRow, type Grid } from './GridRow';
-import { STATUS_BADGES } from './itemLabels';
 
 const MIN_COLUMN_COUNT = 3;
 const MIN_CELL_SIZE = 140;
 
 const EMPTY_FILTER_TEXTS: Record<ItemFilter, { title: string; message: string }> = {
-  all: { title: 'Nothing here yet', message: 'The photos and videos of this album show up here.' },
+  all: { title: 'Nothing here yet', message: "This album's photos show up here." },
   pending: {
     title: 'Nothing pending',
-    message: 'Photos and videos that wait for the next sync show up here.',
+    message: 'Items waiting for a sync show up here.',
   },
-  failed: { title: 'Nothing failed', message: "Photos and videos that couldn't be copied show up here." },
+  failed: { title: 'Nothing failed', message: "Items that can't be copied show up here." },
   cloudOnly: {
     title: 'Nothing waiting in iCloud',
     message: 'Originals that a sync found only in iCloud show up here.',
@@ -93,13 +92,7 @@ function AlbumGrid({ album, initialFilter }: { album: AlbumSummary; initialFilte
         recycleItems
         renderItem={({ item: rowIndex }) => <GridRow grid={grid} rowIndex={rowIndex} />}
         ListHeaderComponent={<AlbumHeader album={album} filter={filter} onFilterChange={setFilter} />}
-        ListEmptyComponent={
-          <EmptyState
-            icon={filter === 'all' ? Images : STATUS_BADGES[filter].icon}
-            tone="neutral"
-            {...EMPTY_FILTER_TEXTS[filter]}
-          />
-        }
+        ListEmptyComponent={<EmptyState icon={Images} tone="neutral" {...EMPTY_FILTER_TEXTS[filter]} />}
         refreshing={isRefreshing}
         onRefresh={onRefresh}
         style={styles.list}

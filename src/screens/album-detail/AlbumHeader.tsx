@@ -1,5 +1,3 @@
-import Cloud from 'lucide-react-native/icons/cloud';
-import Flag from 'lucide-react-native/icons/flag';
 import Folder from 'lucide-react-native/icons/folder';
 import { StyleSheet, View } from 'react-native';
 import { ALL_PHOTOS_ID } from '../../library/allPhotos';
@@ -10,6 +8,7 @@ import { useCapabilities } from '../../queries/useDevice';
 import { useRunActions } from '../../queries/useRunActions';
 import { BackedUpCount } from '../../ui/BackedUpCount';
 import { Banner } from '../../ui/Banner';
+import type { Action } from '../../ui/Button';
 import { formatDrivePath } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
@@ -17,14 +16,18 @@ import { ListSection } from '../../ui/ListSection';
 import { PermissionBanner } from '../../ui/PermissionNotice';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
+import { useLayout } from '../../ui/useLayout';
 import { FilterChips, getFilteredCount, type ItemFilter } from './FilterChips';
+import { STATUS_BADGES } from './itemLabels';
+
+const MAX_LARGE_TITLE_LENGTH = 24;
 
 function ExportPath({ album }: { album: AlbumSummary }) {
   const destination = useActiveDestination();
   const { hasHiddenAlbum } = useCapabilities();
   const isAllPhotos = album.id === ALL_PHOTOS_ID;
   const relativePath = isAllPhotos ? `${album.directoryName}/YYYY/MM/` : `${album.directoryName}/`;
-  const exclusions = "The Hidden album and Shared Albums aren't backed up.";
+  const exclusions = "Hidden and Shared Albums aren't included.";
   return (
     <ListSection footnote={isAllPhotos && hasHiddenAlbum ? exclusions : undefined}>
       <ListRow
@@ -41,34 +44,39 @@ function ExportPath({ album }: { album: AlbumSummary }) {
   );
 }
 
-function FilterNotice({ albumId, filter }: { albumId: string; filter: ItemFilter }) {
+function FilterNotice({
+  albumId,
+  filter,
+}: {
+  albumId: string;
+  filter: Exclude<ItemFilter, 'all' | 'pending'>;
+}) {
   const navigation = useRootNavigation();
   const { downloadCloudOriginals } = useRunActions();
-  if (filter === 'cloudOnly') {
-    const downloadOriginals = () => {
-      downloadCloudOriginals(albumId);
-    };
-    return (
-      <View style={styles.inset}>
-        <Banner
-          icon={Cloud}
-          message="These aren't backed up: their originals are only in iCloud."
-          action={{ label: 'Download originals from iCloud', onPress: downloadOriginals }}
-        />
-      </View>
-    );
-  }
-  if (filter !== 'flagged') return null;
-  const openFlagged = () => {
-    navigation.navigate('Flagged');
+  const notices: Record<typeof filter, { message: string; action?: Action }> = {
+    failed: { message: "These aren't backed up. Tap one to see why." },
+    cloudOnly: {
+      message: "These aren't backed up: their originals are only in iCloud.",
+      action: {
+        label: 'Download originals from iCloud',
+        onPress: () => {
+          downloadCloudOriginals(albumId);
+        },
+      },
+    },
+    flagged: {
+      message: 'These left the album. Their copies are still on your drive.',
+      action: {
+        label: 'Review flagged copies',
+        onPress: () => {
+          navigation.navigate('Flagged');
+        },
+      },
+    },
   };
   return (
     <View style={styles.inset}>
-      <Banner
-        icon={Flag}
-        message="These left the album. Their copies are still on your drive."
-        action={{ label: 'Review flagged copies', onPress: openFlagged }}
-      />
+      <Banner icon={STATUS_BADGES[filter].icon} {...notices[filter]} />
     </View>
   );
 }
@@ -80,22 +88,33 @@ interface AlbumHeaderProps {
 }
 
 export function AlbumHeader({ album, filter, onFilterChange }: AlbumHeaderProps) {
+  const { isWide } = useLayout();
   return (
     <View style={styles.header}>
       <View style={[styles.inset, styles.summary]}>
-        <View>
-          <Text role="heading" variant="largeTitle" numberOfLines={3}>
-            {album.title}
-          </Text>
-          <BackedUpCount counts={album} variant="body" />
+        <View style={isWide ? styles.wideSummary : styles.summary}>
+          <View style={isWide && styles.column}>
+            <Text
+              role="heading"
+              variant={album.title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle'}
+              numberOfLines={3}
+            >
+              {album.title}
+            </Text>
+            <BackedUpCount counts={album} variant="body" />
+          </View>
+          <View style={isWide && styles.column}>
+            <ExportPath album={album} />
+          </View>
         </View>
         <PermissionBanner />
-        <ExportPath album={album} />
       </View>
       {(filter !== 'all' || getFilteredCount(album, 'all') > 0) && (
         <FilterChips counts={album} selectedFilter={filter} onChange={onFilterChange} />
       )}
-      {getFilteredCount(album, filter) > 0 && <FilterNotice albumId={album.id} filter={filter} />}
+      {filter !== 'all' && filter !== 'pending' && getFilteredCount(album, filter) > 0 && (
+        <FilterNotice albumId={album.id} filter={filter} />
+      )}
     </View>
   );
 }
@@ -104,4 +123,6 @@ const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingBottom: spacing.sm },
   inset: { paddingHorizontal: spacing.lg },
   summary: { gap: spacing.md },
+  wideSummary: { flexDirection: 'row', gap: spacing.xl },
+  column: { flex: 1 },
 });

@@ -30,10 +30,12 @@ function GridCell({ albumId, item, size }: GridCellProps) {
   const { assetId, mediaType, creationDate, isOnPhone, relativePath, status } = item;
   const { label, icon, tone } = STATUS_BADGES[status];
   const mediaTag = getMediaTag(item);
+  const mediaLabel =
+    mediaType === 'video' ? `Video, ${formatVideoDuration(item.durationMs)}` : MEDIA_TYPE_LABELS[mediaType];
   return (
     <Pressable
       role="button"
-      aria-label={`${MEDIA_TYPE_LABELS[mediaType]}, ${creationDate === null ? 'no date' : formatDate(creationDate)}, ${label}`}
+      aria-label={`${mediaLabel}, ${creationDate === null ? 'no date' : formatDate(creationDate)}, ${label}`}
       onPress={() => {
         navigation.navigate('ItemSheet', { albumId, assetId });
       }}

@@ -1,5 +1,6 @@
 import File from 'lucide-react-native/icons/file';
 import FileX from 'lucide-react-native/icons/file-x';
+import Folder from 'lucide-react-native/icons/folder';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { StyleSheet } from 'react-native';
 import type { ItemDetail, ItemFile } from '../../library/types';
@@ -17,6 +18,7 @@ import { ListRow } from '../../ui/ListRow';
 import { ListSection } from '../../ui/ListSection';
 import { Placeholder } from '../../ui/Placeholder';
 import { Screen } from '../../ui/Screen';
+import { useIllustrationHeight } from '../../ui/StatusHero';
 import { Text } from '../../ui/Text';
 import { radii } from '../../ui/theme';
 import { Thumbnail } from '../../ui/Thumbnail';
@@ -42,24 +44,41 @@ function getStatusExplanation(item: ItemDetail, capabilities: Capabilities): str
   }
 }
 
-function FileRow({ file }: { file: ItemFile }) {
-  const destination = useActiveDestination();
-  const { relativePath, kind, byteSize, isDamaged } = file;
+function splitPath(relativePath: string): { directoryPath: string; fileName: string } {
   const nameIndex = relativePath.lastIndexOf('/') + 1;
+  return { directoryPath: relativePath.slice(0, nameIndex), fileName: relativePath.slice(nameIndex) };
+}
+
+function FileRow({ file: { relativePath, kind, byteSize, isDamaged } }: { file: ItemFile }) {
   return (
     <ListRow
-      title={relativePath.slice(nameIndex)}
+      title={splitPath(relativePath).fileName}
       titleVariant="bodyStrong"
       subtitle={`${RESOURCE_KIND_LABELS[kind]} · ${isDamaged ? 'Missing or damaged' : formatBytes(byteSize)}`}
       subtitleColor={isDamaged ? 'danger' : 'secondaryText'}
       leading={<IconTile icon={isDamaged ? FileX : File} tone={isDamaged ? 'danger' : 'neutral'} />}
-    >
-      {destination && (
-        <Text variant="caption" color="secondaryText" selectable>
-          {formatDrivePath(destination, relativePath.slice(0, nameIndex))}
-        </Text>
-      )}
-    </ListRow>
+    />
+  );
+}
+
+function FileList({ files }: { files: ItemFile[] }) {
+  const destination = useActiveDestination();
+  if (files.length === 0 || !destination) return null;
+  const directoryPaths = new Set(files.map(({ relativePath }) => splitPath(relativePath).directoryPath));
+  return (
+    <ListSection title="On your drive">
+      {[...directoryPaths].map((directoryPath) => (
+        <ListRow
+          key={directoryPath}
+          title={formatDrivePath(destination, directoryPath)}
+          titleVariant="body"
+          leading={<IconTile icon={Folder} />}
+        />
+      ))}
+      {files.map((file) => (
+        <FileRow key={file.relativePath} file={file} />
+      ))}
+    </ListSection>
   );
 }
 
@@ -101,20 +120,14 @@ function ItemContent({ item, previewHeight }: { item: ItemDetail; previewHeight:
           />
         )}
       </ListSection>
-      {files.length > 0 && (
-        <ListSection title="On your drive">
-          {files.map((file) => (
-            <FileRow key={file.relativePath} file={file} />
-          ))}
-        </ListSection>
-      )}
+      <FileList files={files} />
     </>
   );
 }
 
 export function ItemSheet({ route }: RootScreenProps<'ItemSheet'>) {
   const item = useItemDetail(route.params.albumId, route.params.assetId);
-  const previewHeight = useLayout().isWide ? 380 : 280;
+  const previewHeight = useIllustrationHeight(useLayout().isWide ? 380 : 280);
   useDismissButton('Done', item ? MEDIA_TYPE_LABELS[item.mediaType] : '');
   return (
     <Screen>

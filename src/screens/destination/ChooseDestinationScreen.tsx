@@ -41,7 +41,7 @@ function Guidance() {
   return (
     <>
       {!isCompact && <UnpluggedDrive light="off" />}
-      <Headline title="Choose a backup folder" message="Albums become ordinary folders inside it." />
+      <Headline title="Choose a backup folder" message="Your albums go inside it." />
       <StepList
         steps={[
           {
@@ -123,20 +123,23 @@ export function ChooseDestinationScreen() {
         isBusy={isChecking}
         onPress={pickDirectory}
       />
-      <Button
-        label="Which drives work?"
-        variant="plain"
-        size="small"
-        onPress={() => {
-          navigation.navigate('Help', { topic: 'drives' });
-        }}
-      />
     </>
+  );
+  const helpButton = (
+    <Button
+      label="Which drives work?"
+      variant="plain"
+      size="small"
+      onPress={() => {
+        navigation.navigate('Help', { topic: 'drives' });
+      }}
+    />
   );
   if (destinations.length === 0) {
     return (
       <IntroScreen footer={footer}>
         <Guidance />
+        {helpButton}
       </IntroScreen>
     );
   }
@@ -145,7 +148,7 @@ export function ChooseDestinationScreen() {
   return (
     <Screen title="Your drives" footer={footer}>
       <Text color="secondaryText">
-        Each drive keeps its own backup status. To add one, plug it in and choose a folder on it.
+        Each drive keeps its own backup status. To add one, plug it in and choose a folder.
       </Text>
       {activeDestination && (
         <ActiveDestinationNotice
@@ -156,6 +159,7 @@ export function ChooseDestinationScreen() {
         />
       )}
       <KnownDrives destinations={destinations} />
+      {helpButton}
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { IconTile } from '../../ui/Icon';
 import { UsageBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
+import { useLayout } from '../../ui/useLayout';
 
 const NEARLY_FULL_FRACTION = 0.03;
 const NEARLY_FULL_BYTES = 1_000_000_000;
@@ -63,6 +64,7 @@ function SpaceUsage({ destination, backedUpByteCount }: DestinationCardProps) {
 
 export function DestinationCard({ destination, backedUpByteCount }: DestinationCardProps) {
   const navigation = useRootNavigation();
+  const { isCompact } = useLayout();
   const { state, volumeName, displayPath, canSetFileDates } = destination;
   return (
     <Card isFlush>
@@ -73,7 +75,7 @@ export function DestinationCard({ destination, backedUpByteCount }: DestinationC
       >
         <View style={styles.wrappingRow}>
           <View style={styles.identity}>
-            <IconTile icon={HardDrive} tone={state === 'connected' ? 'accent' : 'neutral'} />
+            {!isCompact && <IconTile icon={HardDrive} tone={state === 'connected' ? 'accent' : 'neutral'} />}
             <View style={styles.names}>
               <Text variant="headline" numberOfLines={2}>
                 {volumeName}
@@ -115,7 +117,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, flexGrow: 1, flexBasis: 140 },
-  names: { flex: 1 },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, flexShrink: 1 },
+  names: { flexShrink: 1 },
   usage: { gap: spacing.sm, paddingTop: spacing.xs },
 });

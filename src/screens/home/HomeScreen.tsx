@@ -13,6 +13,7 @@ import { Screen } from '../../ui/Screen';
 import { spacing } from '../../ui/theme';
 import { useLayout } from '../../ui/useLayout';
 import { ActivityCard } from './ActivityCard';
+import { AlbumShelf } from './AlbumShelf';
 import { DestinationCard } from './DestinationCard';
 import { ExclusionsNote } from './ExclusionsNote';
 import { getHomeHeadline } from './homeHeadline';
@@ -76,9 +77,15 @@ function HomeContent() {
   const destination = useActiveDestination();
   const permission = usePermission();
   const { data: runs } = useRuns();
+  const { isWide } = useLayout();
   if (!status || destination === undefined || !permission || !runs) return <StatusCardPlaceholder />;
   if (destination !== null) {
-    return <BackupOverview status={status} destination={destination} permission={permission} runs={runs} />;
+    return (
+      <>
+        <BackupOverview status={status} destination={destination} permission={permission} runs={runs} />
+        {isWide && <AlbumShelf />}
+      </>
+    );
   }
   return (
     <>
@@ -108,5 +115,5 @@ const styles = StyleSheet.create({
   stack: { gap: spacing.md },
   twoColumns: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
   mainColumn: { flex: 4 },
-  sideColumn: { flex: 3 },
+  sideColumn: { flex: 3, minWidth: 250 },
 });
