@@ -5,7 +5,12 @@ import { openDatabase } from '../database/openDatabase';
 import { getRunReport } from '../database/runReportRepository';
 import { listRuns } from '../database/runRepository';
 import { ensureInstallationId, getSettings, updateSettings } from '../database/settingsRepository';
-import { confirmDestination, forgetDestination, pickDestination } from '../destination/chooseDestination';
+import {
+  confirmDestination,
+  forgetDestination,
+  pickDestination,
+  releaseUnusedBookmark,
+} from '../destination/chooseDestination';
 import { withActiveDestination, type AppContext } from '../destination/connection';
 import { createEntitlementService } from '../entitlement/entitlementService';
 import { getItemDetail, listAlbumItems } from '../library/albumItems';
@@ -83,6 +88,7 @@ export async function createApplication(services: Services): Promise<Application
     listDestinations: () => listDestinations(database),
     pickDestination: () => pickDestination(context),
     confirmDestination: ({ bookmark }) => changeExclusively(() => confirmDestination(context, bookmark)),
+    releaseCandidate: ({ bookmark }) => releaseUnusedBookmark(context, bookmark),
     switchDestination: (destinationId) =>
       changeExclusively(() => setActiveDestination(database, destinationId)),
     forgetDestination: (destinationId) => changeExclusively(() => forgetDestination(context, destinationId)),
@@ -108,9 +114,9 @@ export async function createApplication(services: Services): Promise<Application
     listFlaggedGroups: () => listFlaggedGroups(database),
     listFlaggedItems: (groupId, offset, limit) => listFlaggedItems(database, groupId, offset, limit),
     keepFlaggedItems: (selection) => notifyAfter(keepFlaggedItems(database, selection)),
-    async deleteFlaggedItems(selection) {
+    async deleteFlaggedItems(selection, confirmed) {
       await entitlement.requireUnlocked();
-      return changeExclusively(() => deleteSelectedItems(context, selection));
+      return changeExclusively(() => deleteSelectedItems(context, selection, confirmed));
     },
   };
 }

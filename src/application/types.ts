@@ -13,7 +13,14 @@ import type {
 } from '../library/types';
 import type { Services } from '../ports/services';
 import type { Unsubscribe } from '../ports/subscription';
-import type { DeletionResult, RunReport, RunRequest, SyncRun, SyncSnapshot } from '../sync/types';
+import type {
+  ConfirmedCounts,
+  DeletionResult,
+  RunReport,
+  RunRequest,
+  SyncRun,
+  SyncSnapshot,
+} from '../sync/types';
 
 /**
  * Everything that screens and the headless command can do. Methods reject with an `AppError`.
@@ -52,6 +59,8 @@ export interface Application {
    * over another installation's backup. Rejects with `notWritable`, `driveFull` or `runInProgress`.
    */
   confirmDestination: (candidate: Pick<DestinationCandidate, 'bookmark'>) => Promise<Destination>;
+  /** Gives up the access to a picked directory, unless it has become a destination. */
+  releaseCandidate: (candidate: Pick<DestinationCandidate, 'bookmark'>) => Promise<void>;
   switchDestination: (destinationId: string) => Promise<void>;
   /** Deletes the destination's rows and no file. */
   forgetDestination: (destinationId: string) => Promise<void>;
@@ -77,6 +86,9 @@ export interface Application {
   listFlaggedGroups: () => Promise<FlaggedGroup[]>;
   listFlaggedItems: (groupId: number, offset: number, limit: number) => Promise<FlaggedItem[]>;
   keepFlaggedItems: (selection: FlaggedSelection) => Promise<void>;
-  /** Pro. An item that cannot be deleted stays flagged, with its `errorCode` set. */
-  deleteFlaggedItems: (selection: FlaggedSelection) => Promise<DeletionResult>;
+  /**
+   * Pro. An item that cannot be deleted stays flagged, with its `errorCode` set. Rejects with
+   * `selectionChanged` when a scan or a run has changed the selection while the dialog was open.
+   */
+  deleteFlaggedItems: (selection: FlaggedSelection, confirmed: ConfirmedCounts) => Promise<DeletionResult>;
 }

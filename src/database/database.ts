@@ -3,6 +3,9 @@ import { AppError } from '../ports/errors';
 import type { SqlDriver, SqlValue } from '../ports/sqlDriver';
 import { createTaskQueue } from '../ports/taskQueue';
 
+// In the repositories' SQL, CROSS JOIN fixes the join order and a unary + keeps a column's index
+// out of the plan (https://www.sqlite.org/optoverview.html). Neither changes a result.
+
 export type SqlParameter = SqlValue | boolean;
 
 export interface SqlExecutor {

@@ -51,9 +51,11 @@ export async function saveDestination(
   await executor.executeSql(
     `INSERT INTO destinations (id, bookmark, volume_name, volume_uuid, display_path, state, can_set_file_dates,
        free_byte_count, total_byte_count, last_verified_at)
-     VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?9, ?10)
-     ON CONFLICT DO UPDATE SET bookmark = ?2, volume_name = ?3, volume_uuid = ?4, display_path = ?5, state = ?6,
-       can_set_file_dates = ?7, free_byte_count = ?8, total_byte_count = ?9, last_verified_at = ?10`,
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
+     ON CONFLICT DO UPDATE SET bookmark = excluded.bookmark, volume_name = excluded.volume_name,
+       volume_uuid = excluded.volume_uuid, display_path = excluded.display_path, state = excluded.state,
+       can_set_file_dates = excluded.can_set_file_dates, free_byte_count = excluded.free_byte_count,
+       total_byte_count = excluded.total_byte_count, last_verified_at = excluded.last_verified_at`,
     [
       destination.id,
       destination.bookmark,

@@ -1,5 +1,12 @@
 import * as v from 'valibot';
-import { selectRow, selectRows, selectValues, SqlBooleanSchema, type SqlExecutor } from './database';
+import {
+  selectRow,
+  selectRows,
+  selectValue,
+  selectValues,
+  SqlBooleanSchema,
+  type SqlExecutor,
+} from './database';
 
 const DirectorySchema = v.object({
   id: v.number(),
@@ -35,6 +42,18 @@ export function listDirectoriesOfAlbum(
   return selectRows(executor, DirectorySchema, `${SELECT_DIRECTORIES} WHERE album_directory_id = ?`, [
     albumDirectoryId,
   ]);
+}
+
+export function getFilePath(
+  executor: SqlExecutor,
+  file: { directoryId: number; fileName: string },
+): Promise<string> {
+  return selectValue(
+    executor,
+    v.string(),
+    `SELECT relative_path || '/' || ? AS value FROM directory_paths WHERE id = ?`,
+    [file.fileName, file.directoryId],
+  );
 }
 
 export async function insertDirectories(

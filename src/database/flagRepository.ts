@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { createJsonColumnSchema, selectValue, type Database, type SqlExecutor } from './database';
+import { createJsonColumnSchema, selectRow, selectValue, type Database, type SqlExecutor } from './database';
 
 const ItemIdsSchema = createJsonColumnSchema(v.array(v.number()));
 
@@ -78,15 +78,17 @@ export async function requireReviewOfItemsOffPhone(executor: SqlExecutor): Promi
   );
 }
 
-/** Leaves out an item whose asset moved to a selected album where it is not backed up yet. */
+/** Leaves out an item whose asset is in another selected album, unless this run has seen that copy. */
 export function listCleanupItemIds(executor: SqlExecutor, albumDirectoryIds: number[]): Promise<number[]> {
   return selectValue(
     executor,
     ItemIdsSchema,
-    `SELECT json_group_array(id) AS value FROM flagged_items
-     WHERE album_directory_id IN (SELECT value FROM json_each(?)) AND NOT requires_review AND NOT EXISTS (
+    `WITH run_albums AS (SELECT album_id FROM album_directories WHERE id IN (SELECT value FROM json_each(?)))
+     SELECT json_group_array(id) AS value FROM flagged_items
+     WHERE album_id IN run_albums AND NOT requires_review AND NOT EXISTS (
        SELECT 1 FROM album_items CROSS JOIN albums ON albums.id = album_items.album_id
-       WHERE album_items.asset_id = flagged_items.asset_id AND is_enabled AND album_items.status <> 'backedUp')`,
+       WHERE album_items.asset_id = flagged_items.asset_id AND is_enabled
+         AND (album_items.status <> 'backedUp' OR albums.id NOT IN run_albums))`,
     [JSON.stringify(albumDirectoryIds)],
   );
 }
@@ -94,12 +96,17 @@ export function listCleanupItemIds(executor: SqlExecutor, albumDirectoryIds: num
 export type FlaggedSelection =
   { scope: 'item'; itemId: number } | { scope: 'group'; groupId: number } | { scope: 'all' };
 
-export function listFlaggedItemIds(executor: SqlExecutor, selection: FlaggedSelection): Promise<number[]> {
-  return selectValue(
+const SelectedItemsSchema = v.object({ itemIds: ItemIdsSchema, offPhoneItemCount: v.number() });
+
+export function resolveFlaggedSelection(
+  executor: SqlExecutor,
+  selection: FlaggedSelection,
+): Promise<v.InferOutput<typeof SelectedItemsSchema>> {
+  return selectRow(
     executor,
-    ItemIdsSchema,
-    `SELECT json_group_array(id) AS value FROM flagged_items
-     WHERE id = coalesce(?, id) AND album_directory_id = coalesce(?, album_directory_id)`,
+    SelectedItemsSchema,
+    `SELECT json_group_array(id) AS itemIds, count(*) FILTER (WHERE NOT is_on_phone) AS offPhoneItemCount
+     FROM flagged_items WHERE id = coalesce(?, id) AND album_directory_id = coalesce(?, album_directory_id)`,
     [
       selection.scope === 'item' ? selection.itemId : null,
       selection.scope === 'group' ? selection.groupId : null,
@@ -108,9 +115,10 @@ export function listFlaggedItemIds(executor: SqlExecutor, selection: FlaggedSele
 }
 
 export async function keepFlaggedItems(executor: SqlExecutor, selection: FlaggedSelection): Promise<void> {
+  const { itemIds } = await resolveFlaggedSelection(executor, selection);
   await executor.executeSql(
     `UPDATE exported_items SET status = 'retained', is_retained = 1, requires_review = 0, error_code = NULL
      WHERE status = 'flagged' AND id IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(await listFlaggedItemIds(executor, selection))],
+    [JSON.stringify(itemIds)],
   );
 }

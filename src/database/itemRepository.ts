@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { ERROR_CODES } from '../ports/errors';
-import { RESOURCE_KINDS, type ResourceKind } from '../ports/photoLibrary';
+import { MEDIA_TYPES, RESOURCE_KINDS, type ResourceKind } from '../ports/photoLibrary';
 import {
   createJsonColumnSchema,
   selectRows,
@@ -33,6 +33,7 @@ const ExportedItemSchema = v.object({
   errorCode: v.nullable(v.picklist(ERROR_CODES)),
   /** The asset's version when the item was last done. */
   sourceVersion: v.nullable(v.string()),
+  mediaType: v.picklist(MEDIA_TYPES),
   creationDate: v.nullable(v.number()),
   /** The asset has such files, but a setting turned their export off. */
   omitsPairedVideo: SqlBooleanSchema,
@@ -52,7 +53,7 @@ export type ExportedItem = v.InferOutput<typeof ExportedItemSchema>;
 const SELECT_ITEMS = `SELECT album_directory_id AS albumDirectoryId, asset_id AS assetId, status,
   error_code AS errorCode, source_version AS sourceVersion, creation_date AS creationDate,
   omits_paired_video AS omitsPairedVideo, omits_edits AS omitsEdits, requires_review AS requiresReview,
-  is_retained AS isRetained,
+  is_retained AS isRetained, media_type AS mediaType,
   (SELECT json_group_array(json_object('kind', kind, 'directoryId', directory_id, 'subdirectory', subdirectory,
      'fileName', file_name, 'state', state, 'byteSize', byte_size, 'contentHash', content_hash,
      'sourceVersion', exported_files.source_version, 'exportedAt', exported_at))
@@ -97,11 +98,15 @@ export function saveItemRow(executor: SqlExecutor, item: ExportedItem): Promise<
     executor,
     v.number(),
     `INSERT INTO exported_items (album_directory_id, asset_id, status, error_code, source_version, creation_date,
-       omits_paired_video, omits_edits, requires_review, is_retained)
-     VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?9, ?10)
-     ON CONFLICT DO UPDATE SET status = iif(?3 = 'flagged' AND is_retained, 'retained', ?3), error_code = ?4,
-       source_version = ?5, creation_date = ?6, omits_paired_video = ?7, omits_edits = ?8,
-       requires_review = requires_review OR ?9, is_retained = is_retained OR ?10
+       omits_paired_video, omits_edits, requires_review, is_retained, media_type)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
+     ON CONFLICT DO UPDATE SET
+       status = iif(excluded.status = 'flagged' AND is_retained, 'retained', excluded.status),
+       error_code = excluded.error_code, source_version = excluded.source_version,
+       creation_date = excluded.creation_date, media_type = excluded.media_type,
+       omits_paired_video = excluded.omits_paired_video, omits_edits = excluded.omits_edits,
+       requires_review = requires_review OR excluded.requires_review,
+       is_retained = is_retained OR excluded.is_retained
      RETURNING id AS value`,
     [
       item.albumDirectoryId,
@@ -114,6 +119,7 @@ export function saveItemRow(executor: SqlExecutor, item: ExportedItem): Promise<
       item.omitsEdits,
       item.requiresReview,
       item.isRetained,
+      item.mediaType,
     ],
   );
 }
@@ -147,6 +153,16 @@ export async function releaseFiles(
   await transaction.executeSql(
     'DELETE FROM exported_items WHERE id = ?1 AND NOT EXISTS (SELECT 1 FROM stored_files WHERE item_id = ?1)',
     [itemId],
+  );
+}
+
+/** Frees the item's asset id for another photo. Its files may be the only copy, so they require review. */
+export async function detachItem(executor: SqlExecutor, item: ExportedItem): Promise<void> {
+  await executor.executeSql(
+    `UPDATE exported_items SET asset_id = asset_id || '#detached-' || id, requires_review = 1,
+       status = iif(is_retained, 'retained', 'flagged')
+     WHERE album_directory_id = ? AND asset_id = ?`,
+    [item.albumDirectoryId, item.assetId],
   );
 }
 

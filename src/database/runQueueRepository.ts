@@ -1,5 +1,7 @@
 import * as v from 'valibot';
+import type { DirectoryEntry } from '../ports/drive';
 import type { ErrorCode } from '../ports/errors';
+import { MEDIA_TYPES } from '../ports/photoLibrary';
 import { selectRows, selectValue, selectValues, SqlBooleanSchema, type SqlExecutor } from './database';
 
 /**
@@ -37,7 +39,7 @@ export async function dequeueUnfinishedItems(executor: SqlExecutor, runId: numbe
 const INSERT_QUEUE_ITEMS =
   'INSERT INTO run_items (run_id, album_directory_id, asset_id, stage, estimated_byte_count)';
 
-/** Newest first. */
+/** Newest first, except that downloads which failed before come last. */
 export async function enqueueChangedItems(
   executor: SqlExecutor,
   key: QueueKey,
@@ -48,7 +50,7 @@ export async function enqueueChangedItems(
      SELECT ?, ?, asset_id, iif(status IN ('failed', 'cloudOnly'), 'retry', 'export'),
        iif(status = 'backedUp', 0, estimated_byte_size)
      FROM album_items WHERE album_id = ? AND (has_new_source_version OR status <> 'backedUp')
-     ORDER BY +creation_date DESC, asset_id
+     ORDER BY error_code IS 'networkUnavailable', creation_date DESC, asset_id
      ON CONFLICT DO UPDATE SET outcome = 'pending'`,
     [key.runId, key.albumDirectoryId, albumId],
   );
@@ -97,6 +99,26 @@ export async function enqueueMismatchedItems(
   );
 }
 
+/**
+ * Queues a check of each copy outside its album that is listed with the wrong size, until it has
+ * been reported once. An absent one is not reported: users delete such copies on a computer.
+ */
+export async function enqueueResizedCopies(
+  executor: SqlExecutor,
+  key: QueueKey,
+  listing: { directoryId: number; entries: DirectoryEntry[] },
+): Promise<void> {
+  await executor.executeSql(
+    `${INSERT_QUEUE_ITEMS}
+     SELECT ?, album_directory_id, asset_id, 'check', byte_size
+     FROM json_each(?) entry
+     CROSS JOIN exported_files ON directory_id = ? AND state = 'done' AND file_name = entry.value ->> 'name'
+     CROSS JOIN exported_items ON exported_items.id = item_id
+     WHERE byte_size <> entry.value ->> 'byteSize' ON CONFLICT DO NOTHING`,
+    [key.runId, JSON.stringify(listing.entries), listing.directoryId],
+  );
+}
+
 export async function enqueueDownloads(executor: SqlExecutor, runId: number): Promise<void> {
   await executor.executeSql(
     `UPDATE run_items SET outcome = 'pending' WHERE run_id = ? AND outcome = 'cloudOnly'`,
@@ -118,6 +140,7 @@ const QueueEntrySchema = v.object({
   estimatedByteCount: v.number(),
   /** Null when the asset is no longer on the phone. */
   sourceVersion: v.nullable(v.string()),
+  mediaType: v.picklist(MEDIA_TYPES),
   creationDate: v.nullable(v.number()),
 });
 
@@ -132,7 +155,7 @@ export function listQueueEntries(
     executor,
     QueueEntrySchema,
     `SELECT run_items.id, asset_id AS assetId, estimated_byte_count AS estimatedByteCount,
-       source_version AS sourceVersion, creation_date AS creationDate
+       source_version AS sourceVersion, coalesce(media_type, 'photo') AS mediaType, creation_date AS creationDate
      FROM run_items LEFT JOIN assets ON assets.id = asset_id
      WHERE run_id = ? AND album_directory_id = ? AND stage = ? AND outcome = 'pending' AND run_items.id > ?
      ORDER BY run_items.id LIMIT ?`,

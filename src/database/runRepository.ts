@@ -46,7 +46,7 @@ const SyncRunSchema = v.object({
   copiedByteCount: v.number(),
   /** Why automatic cleanup left flagged copies on the drive. */
   cleanupHoldReason: v.nullable(
-    v.picklist(['incompleteScan', 'failedItems', 'cloudOnlyItems', 'requiresReview']),
+    v.picklist(['incompleteScan', 'failedItems', 'cloudOnlyItems', 'pendingItems', 'requiresReview']),
   ),
   /** Downloads were allowed, but the phone had no connection. */
   wasOffline: SqlBooleanSchema,

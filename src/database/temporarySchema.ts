@@ -14,7 +14,7 @@ export const TEMPORARY_SCHEMA = [
      items.source_version IS NOT assets.source_version AS has_new_source_version,
      CASE
        WHEN items.status IN ('failed', 'cloudOnly') THEN items.status
-       WHEN items.status = 'done'
+       WHEN items.status = 'done' AND items.media_type = assets.media_type
          AND (items.source_version = assets.source_version OR NOT assets.has_mutable_resources)
          AND NOT (items.omits_paired_video AND (SELECT should_export_live_photo_video FROM settings))
          AND NOT (items.omits_edits AND (SELECT should_export_edited_versions FROM settings))

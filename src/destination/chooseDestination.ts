@@ -6,16 +6,18 @@ import {
   type Destination,
 } from '../database/destinationRepository';
 import type { Drive, VolumeInfo } from '../ports/drive';
-import { AppError, getErrorCode } from '../ports/errors';
-import { describeVolume, releaseHandle, requireActiveDestination, type AppContext } from './connection';
+import { AppError } from '../ports/errors';
+import {
+  areDifferentVolumes,
+  describeVolume,
+  probeDestination,
+  releaseHandle,
+  requireActiveDestination,
+  type AppContext,
+} from './connection';
 import { readMarker, writeMarker } from './marker';
-import { METADATA_DIRECTORY, PARTIAL_FILE_SUFFIX } from './metadataFiles';
 import type { DestinationCandidate } from './types';
-
-const TEST_FILE_PATH = `${METADATA_DIRECTORY}/write-test${PARTIAL_FILE_SUFFIX}`;
-// A full drive still accepts an empty file.
-const TEST_FILE_TEXT = 'Photo Backup USB write test\n';
-const TEST_FILE_DATE = Date.UTC(2020, 0, 1, 12);
+import { runWriteTest } from './writeTest';
 
 export async function pickDestination(context: AppContext): Promise<DestinationCandidate | null> {
   const bookmark = await context.drive.pickDirectory();
@@ -45,23 +47,26 @@ export function confirmDestination(context: AppContext, bookmark: string): Promi
     await getAllowedVolume(drive, handle);
     const marker = await readMarker(drive, handle);
     const canSetFileDates = await runWriteTest(drive, handle);
-    const id = marker?.destinationId ?? (await device.generateUuid());
+    const volume = await describeVolume(context, handle);
+    const knownDestinations = await listDestinations(database);
+    const keepsId = marker !== null && !(await isCopyOfKnownBackup(context, marker.destinationId, volume));
+    const id = keepsId ? marker.destinationId : await device.generateUuid();
 
-    if (marker?.installationId !== installationId) {
+    if (!keepsId || marker.installationId !== installationId) {
       // Another installation may have changed the files, so our rows no longer describe them.
       // They are deleted first: after a crash the marker then still asks the user.
       await deleteDestination(database, id);
       await writeMarker(drive, handle, { destinationId: id, installationId });
     }
 
-    const volume = await describeVolume(context, handle);
     await database.runTransaction(async (transaction) => {
-      for (const known of await listDestinations(transaction)) {
+      for (const known of knownDestinations) {
         if (known.id !== id && isSameLocation(known, volume)) await deleteDestination(transaction, known.id);
       }
       await saveDestination(transaction, { id, bookmark, canSetFileDates, ...volume });
       await setActiveDestination(transaction, id);
     });
+    for (const known of knownDestinations) await releaseUnusedBookmark(context, known.bookmark);
     return requireActiveDestination(database);
   });
 }
@@ -80,18 +85,34 @@ export async function forgetDestination(context: AppContext, destinationId: stri
   await releaseUnusedBookmark(context, forgotten.bookmark);
 }
 
-async function releaseUnusedBookmark({ drive, database }: AppContext, bookmark: string): Promise<void> {
+/** On Android a grant also keeps its directory out of the photo library. */
+export async function releaseUnusedBookmark(
+  { drive, database }: AppContext,
+  bookmark: string,
+): Promise<void> {
   const destinations = await listDestinations(database);
   if (destinations.some((destination) => destination.bookmark === bookmark)) return;
   // A grant that cannot be released does no harm.
   await drive.releaseBookmark(bookmark).catch(() => undefined);
 }
 
+type Location = Pick<Destination, 'volumeUuid' | 'displayPath'>;
+
+/** A backup that was moved keeps its id. A copy needs its own, as the two will differ from now on. */
+async function isCopyOfKnownBackup(
+  context: AppContext,
+  destinationId: string,
+  location: Location,
+): Promise<boolean> {
+  const known = (await listDestinations(context.database)).find(({ id }) => id === destinationId);
+  if (known === undefined) return false;
+  if (areDifferentVolumes(known.volumeUuid, location.volumeUuid)) return true;
+  const { state, displayPath } = await probeDestination(context, known);
+  return state === 'connected' && displayPath !== location.displayPath;
+}
+
 /** True when a directory has lost or changed its marker, which makes its earlier rows useless. */
-function isSameLocation(
-  first: Destination,
-  second: Pick<Destination, 'volumeUuid' | 'displayPath'>,
-): boolean {
+function isSameLocation(first: Location, second: Location): boolean {
   return (
     first.volumeUuid !== null &&
     first.volumeUuid === second.volumeUuid &&
@@ -120,21 +141,4 @@ async function getAllowedVolume(drive: Drive, handle: string): Promise<VolumeInf
   if (volume.locationKind === 'library')
     throw new AppError('libraryLocation', `${location} holds the phone's photos`);
   return volume;
-}
-
-/** Writes and deletes a file. Returns whether the drive keeps file dates. */
-async function runWriteTest(drive: Drive, handle: string): Promise<boolean> {
-  try {
-    await drive.createDirectory(handle, METADATA_DIRECTORY);
-    await drive.writeTextFile(handle, TEST_FILE_PATH, TEST_FILE_TEXT);
-    const canSetFileDates = await drive
-      .setFileDates(handle, TEST_FILE_PATH, TEST_FILE_DATE)
-      .catch(() => false);
-    await drive.deleteFile(handle, TEST_FILE_PATH);
-    return canSetFileDates;
-  } catch (error) {
-    const errorCode = getErrorCode(error);
-    if (errorCode === 'driveFull' || errorCode === 'driveUnavailable') throw error;
-    throw new AppError('notWritable', `relativePath=${TEST_FILE_PATH}: ${String(error)}`, { cause: error });
-  }
 }

@@ -34,6 +34,7 @@ export async function openDestination(context: AppContext, destination: Destinat
   const { handle, refreshedBookmark } = await context.drive.resolveBookmark(destination.bookmark);
   try {
     await verifyMarker(context, handle, destination.id);
+    await verifyVolume(context.drive, handle, destination);
     return {
       ...context,
       handle,
@@ -92,6 +93,20 @@ async function verifyMarker(context: AppContext, handle: string, destinationId: 
   }
 }
 
+/** A copy of the backup on another drive has the same marker, but not necessarily the same files. */
+async function verifyVolume(drive: Drive, handle: string, destination: Destination): Promise<void> {
+  const { volumeUuid } = await drive.getVolumeInfo(handle);
+  if (!areDifferentVolumes(destination.volumeUuid, volumeUuid)) return;
+  throw new AppError(
+    'bookmarkStale',
+    `expected volumeUuid=${String(destination.volumeUuid)}, found ${String(volumeUuid)}`,
+  );
+}
+
+export function areDifferentVolumes(firstUuid: string | null, secondUuid: string | null): boolean {
+  return firstUuid !== null && secondUuid !== null && firstUuid !== secondUuid;
+}
+
 /** After an unplug a call can fail with any code, so only the marker tells whether the drive is there. */
 export async function isDriveConnected(context: DriveContext): Promise<boolean> {
   try {
@@ -129,7 +144,8 @@ export async function refreshDestinations(context: AppContext): Promise<boolean>
   return true;
 }
 
-async function probeDestination(context: AppContext, destination: Destination): Promise<Destination> {
+/** The destination as it is now. Never rejects. */
+export async function probeDestination(context: AppContext, destination: Destination): Promise<Destination> {
   let driveContext: DriveContext | undefined;
   try {
     driveContext = await openDestination(context, destination);

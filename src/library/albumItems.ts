@@ -30,9 +30,7 @@ const SELECT_ALBUM_ITEMS = `SELECT asset_id AS assetId, status, media_type AS me
   ${createMainFileSql(RELATIVE_PATH_SQL, 'album_items.item_id')} AS relativePath
   FROM album_items WHERE album_id = ?`;
 
-const SELECT_FLAGGED_ITEMS = `SELECT asset_id AS assetId, status,
-  coalesce(media_type, ${createMainFileSql(`iif(kind = 'video', 'video', 'photo')`, 'flagged_items.id')}, 'photo')
-    AS mediaType,
+const SELECT_FLAGGED_ITEMS = `SELECT asset_id AS assetId, status, flagged_items.media_type AS mediaType,
   coalesce(duration_ms, 0) AS durationMs, flagged_items.creation_date AS creationDate, is_on_phone AS isOnPhone,
   error_code AS errorCode, flagged_items.id AS itemId,
   ${createMainFileSql(RELATIVE_PATH_SQL, 'flagged_items.id')} AS relativePath

@@ -33,6 +33,7 @@ export const ERROR_CODES = [
   // General
   'cancelled',
   'runInProgress',
+  'selectionChanged', // the flagged copies are no longer those that the user confirmed
   'invalidPayload',
   'databaseError',
   'databaseDamaged',

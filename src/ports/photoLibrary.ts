@@ -97,8 +97,8 @@ export interface PhotoLibrary {
   listResources(assetIds: string[]): Promise<Resource[]>;
   /**
    * Streams the resource to a new file while hashing it, flushes the file and checks its size.
-   * Rejects with `alreadyExists` if the file exists. After another failure a partly written file
-   * can remain; the caller deletes it.
+   * Rejects with `alreadyExists` if the file exists, and with `cloudOnly` before it creates one.
+   * After another failure a partly written file can remain; the caller deletes it.
    *
    * Requests can overlap. The implementation reads one resource at a time, in call order, and
    * starts the next read while it flushes the previous file.

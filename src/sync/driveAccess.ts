@@ -14,6 +14,14 @@ const RUN_ERROR_CODES: ErrorCode[] = [
   'locationPermissionDenied',
 ];
 
+const DRIVE_ERROR_CODES: ErrorCode[] = [
+  'driveIoError',
+  'driveUnavailable',
+  'notWritable',
+  'notFound',
+  'alreadyExists',
+];
+
 const SOURCE_ERROR_CODES: ErrorCode[] = [
   'cloudOnly',
   'networkUnavailable',
@@ -27,6 +35,23 @@ export async function rethrowIfFatal(context: TaskContext, error: unknown): Prom
   const errorCode = getErrorCode(error);
   if (RUN_ERROR_CODES.includes(errorCode)) throw error;
   if (!isSourceUnavailable(error)) await requireDriveConnection(context);
+}
+
+/** Resolves to null when the operation fails for a cause that concerns only its own file or directory. */
+export async function catchIsolatedError<Result>(
+  context: TaskContext,
+  operation: Promise<Result>,
+): Promise<Result | null> {
+  try {
+    return await operation;
+  } catch (error) {
+    await rethrowIfFatal(context, error);
+    return null;
+  }
+}
+
+export function isDriveError(error: unknown): boolean {
+  return DRIVE_ERROR_CODES.includes(getErrorCode(error));
 }
 
 export function isSourceUnavailable(error: unknown): boolean {
@@ -54,12 +79,15 @@ export async function listEntries(context: DriveContext, directoryPath: string):
 
 /** Call it only while nothing is being written into the directory. */
 export async function listEntriesAndDeletePartials(
-  context: DriveContext,
+  context: TaskContext,
   directoryPath: string,
 ): Promise<DirectoryEntry[]> {
   const entries = await listEntries(context, directoryPath);
   for (const { name } of entries.filter(isPartialFile)) {
-    await catchNotFound(context, context.drive.deleteFile(context.handle, joinPath(directoryPath, name)));
+    await catchIsolatedError(
+      context,
+      context.drive.deleteFile(context.handle, joinPath(directoryPath, name)),
+    );
   }
   return entries.filter((entry) => !isPartialFile(entry));
 }

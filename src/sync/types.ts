@@ -52,6 +52,12 @@ export interface SyncSnapshot {
   missingByteCount: number;
 }
 
+/** What the confirm dialog told the user about a selection of flagged copies. */
+export interface ConfirmedCounts {
+  itemCount: number;
+  offPhoneItemCount: number;
+}
+
 export interface DeletionResult {
   deletedCount: number;
   failedCount: number;

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { truncateSync } from 'node:fs';
 import { createPhoto } from '../support/assets';
 import { createTestApp, type TestApp } from '../support/testApp';
-import { recordCalls } from './callRecording';
+import { failCalls, recordCalls, stopFailing } from './callRecording';
 
 const TRIP_LIST_PATH = '.photo-backup/checksums/album-Trip.sha256';
 
@@ -127,7 +127,30 @@ test('a deletion in Flagged Copies updates the list at once', async () => {
   app.fakes.photoLibrary.removeAssets(['A']);
   await app.runSync();
 
-  await app.application.deleteFlaggedItems({ scope: 'all' });
+  await app.application.deleteFlaggedItems({ scope: 'all' }, { itemCount: 1, offPhoneItemCount: 1 });
 
   expect(readChecksumLines(app)).toEqual(computeChecksumLines(app));
+});
+
+test("a list that cannot be read keeps the lines of an earlier phone's files", async () => {
+  const app = await createSyncedApp();
+  app.fakes.photoLibrary.removeAssets(['A']);
+  await app.reinstall();
+  failCalls(app, 'readTextFile', TRIP_LIST_PATH, 'driveIoError');
+  await app.runSync();
+  stopFailing(app);
+
+  await app.runSync();
+
+  expect(readChecksumLines(app)).toEqual(computeChecksumLines(app));
+});
+
+test("someone else's file whose name differs from ours only by case gets no line", async () => {
+  const app = await createSyncedApp();
+  const expectedLines = readChecksumLines(app);
+  app.files.writeFile('Trip/a.heic', 'photo of A');
+
+  await app.runSync();
+
+  expect(readChecksumLines(app)).toEqual(expectedLines);
 });

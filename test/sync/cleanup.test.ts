@@ -3,6 +3,8 @@ import { createTestApp, type TestApp, type TestAppOptions } from '../support/tes
 import { failCalls } from './callRecording';
 import { PLATFORMS } from './platforms';
 
+const ONE_ITEM_ON_PHONE = { itemCount: 1, offPhoneItemCount: 0 };
+
 async function createSyncedApp(options: TestAppOptions = {}): Promise<TestApp> {
   const albums = { Trip: [createPhoto('A'), createPhoto('B')] };
   const app = await createTestApp({ albums, settings: { isAutoCleanupEnabled: true }, ...options });
@@ -185,6 +187,34 @@ test('a photo that moved to another selected album keeps its copy until it has o
   expect(await app.runSync({ trigger: 'album', albumId: 'Trip' })).toMatchObject({ deletedCount: 0 });
 });
 
+test('a run of one album does not rely on a copy in an album that it has not compared', async () => {
+  const app = await createSyncedApp({ albums: { Trip: [createPhoto('A')], Home: [createPhoto('A')] } });
+  app.files.deletePath('Home');
+  app.fakes.photoLibrary.removeFromAlbum('Trip', ['A']);
+
+  expect(await app.runSync({ trigger: 'album', albumId: 'Trip' })).toMatchObject({ deletedCount: 0 });
+});
+
+test('cleanup waits while an item could still link a flagged copy', async () => {
+  const app = await createSyncedApp();
+  app.fakes.photoLibrary.updateAsset('A', { isProcessing: true });
+  app.fakes.photoLibrary.changeAllIds();
+
+  expect(await app.runSync()).toMatchObject({ deletedCount: 0, cleanupHoldReason: 'pendingItems' });
+});
+
+test('turning cleanup off stops the deletions that are under way', async () => {
+  const assets = createPhotos(5);
+  const app = await createSyncedApp({ albums: { Trip: assets } });
+  app.fakes.photoLibrary.removeFromAlbum('Trip', getAssetIds(assets));
+  app.appProcess.interceptor = async ({ methodName }, proceed) => {
+    if (methodName === 'deleteFile') await app.application.updateSettings({ isAutoCleanupEnabled: false });
+    return proceed();
+  };
+
+  expect(await app.runSync()).toMatchObject({ deletedCount: 1 });
+});
+
 test('a stopped run deletes nothing', async () => {
   const app = await createSyncedApp();
   app.fakes.photoLibrary.removeAssets(['A']);
@@ -248,7 +278,9 @@ describe('a flagged copy', () => {
   test('is deleted on request', async () => {
     const app = await createAppWithFlaggedCopy();
 
-    expect(await app.application.deleteFlaggedItems({ scope: 'all' })).toMatchObject({ deletedCount: 1 });
+    expect(await app.application.deleteFlaggedItems({ scope: 'all' }, ONE_ITEM_ON_PHONE)).toMatchObject({
+      deletedCount: 1,
+    });
     expect(app.files.listFiles()).toEqual(['Trip/B.HEIC']);
   });
 
@@ -256,15 +288,39 @@ describe('a flagged copy', () => {
     const app = await createAppWithFlaggedCopy();
     app.volume.isReadOnly = true;
 
-    expect(await app.application.deleteFlaggedItems({ scope: 'all' })).toMatchObject({ failedCount: 1 });
+    expect(await app.application.deleteFlaggedItems({ scope: 'all' }, ONE_ITEM_ON_PHONE)).toMatchObject({
+      failedCount: 1,
+    });
     expect(await listFlaggedItems(app)).toMatchObject([{ errorCode: 'notWritable' }]);
+  });
+
+  test('is not deleted when more copies were flagged after the confirmation', async () => {
+    const app = await createAppWithFlaggedCopy();
+    app.fakes.photoLibrary.removeFromAlbum('Trip', ['B']);
+    await app.runSync();
+
+    await expect(
+      app.application.deleteFlaggedItems({ scope: 'all' }, ONE_ITEM_ON_PHONE),
+    ).rejects.toMatchObject({ code: 'selectionChanged' });
+  });
+
+  test('is not deleted when its photo left the phone after the confirmation', async () => {
+    const app = await createAppWithFlaggedCopy();
+    app.fakes.photoLibrary.removeAssets(['A']);
+    await app.application.refreshStatus();
+
+    await expect(
+      app.application.deleteFlaggedItems({ scope: 'all' }, ONE_ITEM_ON_PHONE),
+    ).rejects.toMatchObject({ code: 'selectionChanged' });
   });
 
   test('stays flagged when the drive is unplugged', async () => {
     const app = await createAppWithFlaggedCopy();
     app.volume.unplug();
 
-    await expect(app.application.deleteFlaggedItems({ scope: 'all' })).rejects.toMatchObject({
+    await expect(
+      app.application.deleteFlaggedItems({ scope: 'all' }, ONE_ITEM_ON_PHONE),
+    ).rejects.toMatchObject({
       code: 'driveUnavailable',
     });
     expect(await listFlaggedItems(app)).toHaveLength(1);
@@ -274,7 +330,9 @@ describe('a flagged copy', () => {
     const app = await createAppWithFlaggedCopy();
     app.fakes.device.advanceClockByDays(8);
 
-    await expect(app.application.deleteFlaggedItems({ scope: 'all' })).rejects.toMatchObject({
+    await expect(
+      app.application.deleteFlaggedItems({ scope: 'all' }, ONE_ITEM_ON_PHONE),
+    ).rejects.toMatchObject({
       code: 'entitlementRequired',
     });
   });

@@ -1,6 +1,6 @@
 import { createEditedPhoto, createPhoto, createPhotos } from '../support/assets';
 import { createTestApp, type TestAppOptions } from '../support/testApp';
-import { listHashedPhotoCalls, recordCalls } from './callRecording';
+import { failCalls, listHashedPhotoCalls, recordCalls, stopFailing } from './callRecording';
 import { PLATFORMS } from './platforms';
 
 async function createSyncedApp(options: TestAppOptions = {}) {
@@ -124,4 +124,35 @@ test('a file that a drive check found damaged is not linked by its checksum line
   await app.runSync({ kind: 'driveCheck' });
 
   expect(await app.runSync()).toMatchObject({ copiedCount: 1, skippedCount: 1 });
+});
+
+test('a deep compare on a new phone reads the files that it links', async () => {
+  const app = await createSyncedApp();
+  app.files.corruptFile('Trip/A.HEIC');
+  await app.reinstall();
+
+  expect(await app.runSync({ kind: 'deepCompare' })).toMatchObject({ repairedCount: 1, skippedCount: 1 });
+  expect(app.files.readFile('Trip/A.HEIC')).toBe('photo of A');
+});
+
+test('a later sync copies a changed source that deep compare found but could not copy', async () => {
+  const app = await createSyncedApp();
+  app.fakes.photoLibrary.setResource('A', { kind: 'photo', fileName: 'A.HEIC', content: 'PHOTO OF A' });
+  failCalls(app, 'exportResource', 'Trip/', 'permissionDenied');
+  await app.runSync({ kind: 'deepCompare' });
+  stopFailing(app);
+
+  await app.runSync();
+
+  expect(app.files.readFile('Trip/A.HEIC')).toBe('PHOTO OF A');
+});
+
+test('a sync reports once that the only copy of a photo has the wrong size', async () => {
+  const app = await createSyncedApp();
+  app.fakes.photoLibrary.removeAssets(['A']);
+  await app.runSync();
+  app.files.writeFile('Trip/A.HEIC', '');
+
+  expect(await app.runSync()).toMatchObject({ failedCount: 1 });
+  expect(await app.runSync()).toMatchObject({ failedCount: 0 });
 });

@@ -1,3 +1,4 @@
+import { cpSync } from 'node:fs';
 import { createPhoto, createPhotos } from '../support/assets';
 import { createTestApp, type TestApp } from '../support/testApp';
 
@@ -140,4 +141,27 @@ test('a marker of a newer format is left unchanged', async () => {
 
   await expect(app.chooseDestination()).rejects.toMatchObject({ code: 'newerFormat' });
   expect(app.files.readFile(MARKER_PATH)).toBe('{"formatVersion":2}');
+});
+
+test('a copy of the backup on another drive has its own status', async () => {
+  const app = await createTestApp({ albums: { Trip: [createPhoto('A')] }, volume: { uuid: 'first' } });
+  await app.runSync();
+  const copy = app.addDrive({ uuid: 'second' });
+  cpSync(app.files.directory, copy.files.directory, { recursive: true });
+  app.fakes.photoLibrary.addAssets([createPhoto('B')], 'Trip');
+  await app.runSync();
+
+  await app.chooseDestination();
+
+  expect(await app.application.getBackupStatus()).toMatchObject({ backedUpAssetCount: 0 });
+  expect(await app.runSync()).toMatchObject({ copiedCount: 1, skippedCount: 1 });
+});
+
+test('a run in which every item failed is not the last backup', async () => {
+  const app = await createTestApp({ albums: { Trip: [createPhoto('A')] } });
+  app.fakes.photoLibrary.reader.failNextRead('A', 'photo');
+
+  await app.runSync();
+
+  expect(await app.application.listDestinations()).toMatchObject([{ lastBackupAt: null }]);
 });

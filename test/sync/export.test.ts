@@ -203,3 +203,22 @@ test('keeps the previous version of a file that was edited in place on Android',
   });
   expect((await app.application.getRunReport(run.id))?.replacedFiles[0]?.wasModified).toBe(false);
 });
+
+test('leaves the copy of a deleted photo in place when a new photo reuses its Android path', async () => {
+  const app = await createTestApp({
+    platform: 'android',
+    albums: { Camera: [createPhoto('A')] },
+    settings: { isAutoCleanupEnabled: true },
+  });
+  await app.runSync();
+  app.fakes.photoLibrary.addAssets([
+    createPhoto('A', { content: 'new', creationDate: '2026-01-15T12:00:00Z' }),
+  ]);
+
+  expect(await app.runSync()).toMatchObject({ copiedCount: 1, flaggedCount: 1, deletedCount: 0 });
+  expect(app.files.listFiles()).toEqual([
+    'Camera/A.HEIC',
+    expect.stringMatching(/^Camera\/A~[0-9a-f]{4}\.HEIC$/),
+  ]);
+  expect(app.files.readFile('Camera/A.HEIC')).toBe('photo of A');
+});

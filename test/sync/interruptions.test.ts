@@ -155,7 +155,7 @@ test('the end of background time interrupts the run and releases its resources',
 
 test('a long series of drive errors interrupts the run', async () => {
   const app = await createTestApp({ albums: { Trip: createPhotos(50) } });
-  failCalls(app, 'exportResource', 'Trip/', 'driveIoError');
+  app.volume.isReadOnly = true;
 
   expect(await app.runSync()).toMatchObject({ state: 'interrupted', interruptionReason: 'driveErrors' });
 });
@@ -199,4 +199,38 @@ test('a damaged row fails the run by name and changes no file', async () => {
 
   expect(await app.runSync()).toMatchObject({ state: 'failed', errorCode: 'databaseDamaged' });
   expect(app.files.readFiles()).toEqual({ 'Trip/A.HEIC': 'photo of A' });
+});
+
+test('a directory that refuses every write does not block the next album', async () => {
+  const app = await createTestApp({ albums: { Broken: createPhotos(50), Home: [createPhoto('B')] } });
+  failCalls(app, 'exportResource', 'Broken/', 'notWritable');
+
+  expect(await app.runSync()).toMatchObject({ state: 'completed', failedCount: 50, copiedCount: 1 });
+});
+
+test('a large original that is only in iCloud does not count against the free space', async () => {
+  const video = createVideo('A', { isCloudOnly: true, declaredByteSize: 3_000_000_000 });
+  const app = await createTestApp({ albums: { Trip: [video, ...createPhotos(5)] } });
+  app.volume.freeByteCount = 2_000_000_000;
+
+  expect(await app.runSync()).toMatchObject({ state: 'completed', copiedCount: 5, cloudOnlyCount: 1 });
+});
+
+test('a full drive does not hide that older files are missing', async () => {
+  const app = await createTestApp({ albums: { Trip: createPhotos(5) } });
+  await app.runSync();
+  app.files.deletePath('Trip');
+  app.fakes.photoLibrary.addAssets([createPhoto('new')], 'Trip');
+  app.volume.freeByteCount = 1_000_000;
+
+  expect(await app.runSync()).toMatchObject({ interruptionReason: 'driveFull', skippedCount: 0 });
+  expect(await app.application.getBackupStatus()).toMatchObject({ backedUpAssetCount: 0 });
+});
+
+test('a partial file that cannot be deleted fails no other item', async () => {
+  const app = await createTestApp({ albums: { Trip: createPhotos(2) } });
+  app.files.writeFile('Trip/stuck.photo-backup.partial', 'partial');
+  failCalls(app, 'deleteFile', 'stuck', 'driveIoError');
+
+  expect(await app.runSync()).toMatchObject({ copiedCount: 2, failedCount: 0 });
 });

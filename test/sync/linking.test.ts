@@ -1,6 +1,6 @@
 import { createEditedPhoto, createLivePhoto, createPhoto, createPhotos } from '../support/assets';
 import { createTestApp } from '../support/testApp';
-import { listHashedPhotoCalls, recordCalls } from './callRecording';
+import { failCalls, listHashedPhotoCalls, recordCalls } from './callRecording';
 import { PLATFORMS } from './platforms';
 
 const TRIP_LIST_PATH = '.photo-backup/checksums/album-Trip.sha256';
@@ -142,4 +142,36 @@ test('an album that is not selected is not flagged after a change of ids', async
   app.fakes.photoLibrary.changeAllIds();
 
   expect(await app.runSync()).toMatchObject({ skippedCount: 1, flaggedCount: 0 });
+});
+
+test('duplicates of one original each take over the row with their own edit', async () => {
+  const createTwin = (id: string) => createPhoto(id, { fileName: 'IMG.HEIC', content: 'same' });
+  const app = await createTestApp({ albums: { Trip: [createTwin('a'), createTwin('b')] } });
+  const { photoLibrary } = app.fakes;
+  photoLibrary.editAsset('a', { content: 'edit 1' });
+  photoLibrary.editAsset('b', { content: 'edit 2' });
+  await app.runSync();
+  photoLibrary.removeAssets(['a', 'b']);
+  photoLibrary.addAssets([createTwin('c'), createTwin('d')], 'Trip');
+  photoLibrary.editAsset('c', { content: 'edit 2' });
+  photoLibrary.editAsset('d', { content: 'edit 1' });
+
+  expect(await app.runSync()).toMatchObject({ copiedCount: 0, skippedCount: 2 });
+});
+
+test('an unreadable directory with a numbered name does not fail the run', async () => {
+  const app = await createTestApp({ albums: { Trip: [createPhoto('A')] } });
+  app.files.writeFile('Trip (2)/other.jpg', 'other');
+  failCalls(app, 'listDirectory', 'Trip (2)', 'driveIoError');
+
+  expect(await app.runSync()).toMatchObject({ state: 'completed', copiedCount: 1 });
+});
+
+test('an album keeps its directory when ids change while an SD card is out', async () => {
+  const app = await createTestApp({ platform: 'android', albums: { Trip: createPhotos(2) } });
+  await app.runSync();
+  app.fakes.photoLibrary.unmountVolume([]);
+  app.fakes.photoLibrary.changeAllIds();
+
+  expect(await app.runSync()).toMatchObject({ copiedCount: 0, skippedCount: 2 });
 });

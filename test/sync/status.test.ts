@@ -36,6 +36,16 @@ test('editing a photo makes it pending', async () => {
   expect(await app.application.getBackupStatus()).toMatchObject({ pendingAssetCount: 1 });
 });
 
+test('a photo that gains a paired video is pending', async () => {
+  const app = await createTestApp({ albums: { Trip: [createPhoto('A')] } });
+  await app.runSync();
+  app.fakes.photoLibrary.setResource('A', { kind: 'pairedVideo', fileName: 'A.MOV', content: 'video' });
+
+  await app.application.refreshStatus();
+
+  expect(await app.application.getBackupStatus()).toMatchObject({ pendingAssetCount: 1 });
+});
+
 test('turning Live Photo videos on makes only Live Photos pending', async () => {
   const albums = { Trip: [createLivePhoto('A'), createPhoto('B')] };
   const app = await createTestApp({ albums, settings: { shouldExportLivePhotoVideo: false } });

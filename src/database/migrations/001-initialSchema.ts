@@ -91,6 +91,7 @@ export const INITIAL_SCHEMA = [
     status TEXT NOT NULL,
     error_code TEXT,
     source_version TEXT,
+    media_type TEXT NOT NULL,
     creation_date INTEGER,
     omits_paired_video INTEGER NOT NULL,
     omits_edits INTEGER NOT NULL,

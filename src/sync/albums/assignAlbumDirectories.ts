@@ -7,14 +7,14 @@ import {
 import { listNewestAssetIds, listPresentAlbums, type StoredAlbum } from '../../database/albumRepository';
 import { ALL_PHOTOS_ID } from '../../library/allPhotos';
 import type { TaskContext } from '../context';
-import { listEntries } from '../driveAccess';
+import { catchIsolatedError, listEntries } from '../driveAccess';
 import { findOriginal, listResourcesByAsset } from '../export/resources';
 import {
   ALL_PHOTOS_DIRECTORY,
   createDirectoryName,
-  isDirectoryNameOfTitle,
-  isNumberedDirectoryNameOfTitle,
   isReservedDirectoryName,
+  removeCounter,
+  sanitizeTitle,
 } from '../naming/directoryNames';
 import { getLinkKey, getPreferredFileName } from '../naming/fileNames';
 import { getNameKey } from '../naming/sanitizeName';
@@ -25,8 +25,10 @@ const SAMPLE_ASSET_COUNT = 500;
 /** An existing directory that no album on the phone has. */
 interface FreeDirectory {
   name: string;
-  /** Set when it belonged to an album that no longer exists. */
+  /** Set when it belonged to an album that is absent from the scan. */
   row?: AlbumDirectory;
+  /** Its album may only be hidden by an incomplete scan, so a title alone is no match. */
+  mayBeInUse: boolean;
 }
 
 interface Match {
@@ -39,7 +41,6 @@ interface Match {
 export interface AssignmentOptions {
   albumIds: string[];
   rootListing: RootListing;
-  /** Otherwise an absent album may only be hidden, and keeps its directory. */
   isScanComplete: boolean;
 }
 
@@ -76,14 +77,14 @@ function createNewName(album: StoredAlbum, takenNames: string[], rootListing: Ro
 
 function listFreeDirectories(rows: AlbumDirectory[], options: AssignmentOptions): FreeDirectory[] {
   const recordedKeys = new Set(rows.map((row) => getNameKey(row.directoryName)));
-  const orphanRows = rows.filter((row) => options.isScanComplete && !row.isAlbumPresent);
+  const orphanRows = rows.filter((row) => !row.isAlbumPresent);
   const unrecordedEntries = [...options.rootListing.values()].filter(
     ({ name, isDirectory }) =>
       isDirectory && !recordedKeys.has(getNameKey(name)) && !isReservedDirectoryName(name),
   );
   return [
-    ...orphanRows.map((row) => ({ name: row.directoryName, row })),
-    ...unrecordedEntries.map(({ name }) => ({ name })),
+    ...orphanRows.map((row) => ({ name: row.directoryName, row, mayBeInUse: !options.isScanComplete })),
+    ...unrecordedEntries.map(({ name }) => ({ name, mayBeInUse: false })),
   ];
 }
 
@@ -93,28 +94,45 @@ async function matchDirectories(
   albums: StoredAlbum[],
   directories: FreeDirectory[],
 ): Promise<Match[]> {
-  const candidates = albums
-    .filter(({ id }) => id !== ALL_PHOTOS_ID)
-    .flatMap((album) => directories.flatMap((directory) => createMatch(album, directory)));
+  const candidates = listCandidates(albums, directories);
   for (const candidate of candidates) {
     const isContested = candidates.some((other) => other !== candidate && isInConflict(other, candidate));
-    if (isContested || !candidate.hasSameTitle)
-      candidate.matchingFileCount = await countMatchingFiles(context, candidate);
+    if (isContested || needsMatchingFiles(candidate)) {
+      candidate.matchingFileCount =
+        (await catchIsolatedError(context, countMatchingFiles(context, candidate))) ?? 0;
+    }
   }
 
   const matches: Match[] = [];
   for (const candidate of candidates.sort(compareMatches)) {
-    const isPlausible = candidate.hasSameTitle || candidate.matchingFileCount > 0;
+    const isPlausible = !needsMatchingFiles(candidate) || candidate.matchingFileCount > 0;
     if (isPlausible && !matches.some((match) => isInConflict(match, candidate))) matches.push(candidate);
   }
   return matches;
 }
 
-function createMatch(album: StoredAlbum, directory: FreeDirectory): Match[] {
-  const hasSameTitle =
-    isDirectoryNameOfTitle(directory.name, album.title) || directory.row?.albumTitle === album.title;
-  if (!hasSameTitle && !isNumberedDirectoryNameOfTitle(directory.name, album.title)) return [];
-  return [{ album, directory, hasSameTitle, matchingFileCount: 0 }];
+/** Each pair of an album and a directory of its title, with or without a counter. */
+function listCandidates(albums: StoredAlbum[], directories: FreeDirectory[]): Match[] {
+  const keyedDirectories = directories.map((directory) => ({
+    directory,
+    nameKey: getNameKey(directory.name),
+    baseKey: getNameKey(removeCounter(directory.name)),
+  }));
+  return albums
+    .filter(({ id }) => id !== ALL_PHOTOS_ID)
+    .flatMap((album) => {
+      const titleKey = getNameKey(sanitizeTitle(album.title));
+      return keyedDirectories.flatMap(({ directory, nameKey, baseKey }) => {
+        const hasSameTitle = nameKey === titleKey || directory.row?.albumTitle === album.title;
+        return hasSameTitle || baseKey === titleKey
+          ? [{ album, directory, hasSameTitle, matchingFileCount: 0 }]
+          : [];
+      });
+    });
+}
+
+function needsMatchingFiles({ hasSameTitle, directory }: Match): boolean {
+  return !hasSameTitle || directory.mayBeInUse;
 }
 
 function isInConflict(first: Match, second: Match): boolean {

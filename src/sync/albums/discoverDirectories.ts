@@ -2,7 +2,7 @@ import type { AlbumDirectory } from '../../database/albumDirectoryRepository';
 import { insertDirectories } from '../../database/directoryRepository';
 import { ALL_PHOTOS_ID } from '../../library/allPhotos';
 import type { TaskContext } from '../context';
-import { listEntries, rethrowIfFatal } from '../driveAccess';
+import { catchIsolatedError, listEntries } from '../driveAccess';
 import { joinPath, UNDATED_SUBDIRECTORY } from '../naming/directoryNames';
 import { getNameKey } from '../naming/sanitizeName';
 
@@ -30,11 +30,6 @@ async function listDateDirectories(context: TaskContext, album: AlbumDirectory):
 
 /** An unreadable year must not block the other years. Its known months are still compared. */
 async function listDirectoryNames(context: TaskContext, directoryPath: string): Promise<string[]> {
-  try {
-    const entries = await listEntries(context, directoryPath);
-    return entries.filter((entry) => entry.isDirectory).map((entry) => entry.name);
-  } catch (error) {
-    await rethrowIfFatal(context, error);
-    return [];
-  }
+  const entries = await catchIsolatedError(context, listEntries(context, directoryPath));
+  return (entries ?? []).filter((entry) => entry.isDirectory).map((entry) => entry.name);
 }

@@ -6,10 +6,10 @@ import {
 } from '../../database/directoryRepository';
 import { listItemIdsOfMismatchedFiles } from '../../database/fileRepository';
 import { markItemsPending } from '../../database/itemRepository';
-import { enqueueMismatchedItems } from '../../database/runQueueRepository';
+import { enqueueMismatchedItems, enqueueResizedCopies } from '../../database/runQueueRepository';
 import { forEachConcurrently } from '../concurrency';
 import type { RunContext } from '../context';
-import { isVisibleFile, listEntriesAndDeletePartials, rethrowIfFatal } from '../driveAccess';
+import { catchIsolatedError, isVisibleFile, listEntriesAndDeletePartials } from '../driveAccess';
 import { discoverDirectories } from './discoverDirectories';
 
 // One directory is listed while the previous one is compared.
@@ -27,16 +27,13 @@ export async function runQuickCompare(context: RunContext, album: AlbumDirectory
 async function compareDirectory(context: RunContext, directory: Directory): Promise<void> {
   const { database, run, control } = context;
   control.throwIfCancelled();
-  const entries = await listEntriesAndDeletePartials(context, directory.relativePath).catch(
-    async (error: unknown) => {
-      await rethrowIfFatal(context, error);
-      // All items of an unreadable directory are queued. Each lists it again before it concludes
-      // that a file is gone, and fails if it cannot.
-      return [];
-    },
+  // All items of an unreadable directory are queued. Each lists it again before it concludes that
+  // a file is gone, and fails if it cannot.
+  const entries = await catchIsolatedError(
+    context,
+    listEntriesAndDeletePartials(context, directory.relativePath),
   );
-
-  const files = entries.filter(isVisibleFile);
+  const files = entries?.filter(isVisibleFile) ?? [];
   const itemIds = await listItemIdsOfMismatchedFiles(database, directory.id, files);
   await database.runTransaction(async (transaction) => {
     await saveListingSummary(transaction, directory.id, {
@@ -44,11 +41,9 @@ async function compareDirectory(context: RunContext, directory: Directory): Prom
       mismatchedFileCount: itemIds.length,
     });
     if (itemIds.length === 0) return;
+    const queueKey = { runId: run.id, albumDirectoryId: directory.albumDirectoryId };
     await markItemsPending(transaction, itemIds);
-    await enqueueMismatchedItems(
-      transaction,
-      { runId: run.id, albumDirectoryId: directory.albumDirectoryId },
-      itemIds,
-    );
+    await enqueueMismatchedItems(transaction, queueKey, itemIds);
+    await enqueueResizedCopies(transaction, queueKey, { directoryId: directory.id, entries: files });
   });
 }

@@ -58,7 +58,9 @@ export async function listUntrackedChecksums(context: RunContext): Promise<Check
   const checksums: Checksums = new Map();
   for (const { name } of (await listEntries(context, CHECKSUM_DIRECTORY)).filter(isVisibleFile)) {
     if (!name.endsWith(CHECKSUM_LIST_EXTENSION) || name === REPLACED_FILES_LIST_NAME) continue;
-    for (const [relativePath, contentHash] of parseChecksumList(await readChecksumText(context, name))) {
+    for (const [relativePath, contentHash] of parseChecksumList(
+      (await readChecksumText(context, name)) ?? '',
+    )) {
       if (!trackedPathKeys.has(getNameKey(relativePath))) checksums.set(relativePath, contentHash);
     }
   }

@@ -1,6 +1,7 @@
 import { requireDriveConnection, type DriveContext } from '../../destination/connection';
 import { readMetadataFile } from '../../destination/metadataFiles';
-import { catchNotFound } from '../driveAccess';
+import type { TaskContext } from '../context';
+import { catchIsolatedError, catchNotFound } from '../driveAccess';
 import { joinPath, splitPath } from '../naming/directoryNames';
 import { getNameKey } from '../naming/sanitizeName';
 import {
@@ -15,13 +16,19 @@ export function getChecksumListPath(listName: string): string {
   return joinPath(CHECKSUM_DIRECTORY, listName);
 }
 
-/** A list that is absent, too large or unreadable is empty: that costs time, never correctness. */
-export async function readChecksumText(context: DriveContext, listName: string): Promise<string> {
-  const text = await readMetadataFile(context.drive, context.handle, getChecksumListPath(listName)).catch(
-    () => null,
+/**
+ * An absent or oversized list is empty. Resolves to null for an unreadable one, which must not be
+ * rewritten: it can hold the only hashes of an earlier phone's files.
+ */
+export function readChecksumText(context: TaskContext, listName: string): Promise<string | null> {
+  const reading = readMetadataFile(context.drive, context.handle, getChecksumListPath(listName));
+  return catchIsolatedError(
+    context,
+    reading.then(async (text) => {
+      if (text === null) await requireDriveConnection(context);
+      return text ?? '';
+    }),
   );
-  if (text === null) await requireDriveConnection(context);
-  return text ?? '';
 }
 
 export async function writeChecksumText(
@@ -39,28 +46,29 @@ export async function writeChecksumText(
   await drive.writeTextFile(handle, getChecksumListPath(listName), text);
 }
 
-/** Maps the name keys of the directory's listed files to their hashes. */
+/** Maps the names of the directory's listed files to their hashes. */
 export function parseDirectoryHashes(text: string, directoryPath: string): Map<string, string> {
   const directoryKey = getNameKey(directoryPath);
-  const hashByNameKey = new Map<string, string>();
+  const hashByName = new Map<string, string>();
   for (const [relativePath, contentHash] of parseChecksumList(text)) {
-    const pathKey = splitPath(getNameKey(relativePath));
-    if (pathKey.directoryPath === directoryKey) hashByNameKey.set(pathKey.fileName, contentHash);
+    const listed = splitPath(relativePath);
+    if (getNameKey(listed.directoryPath) === directoryKey) hashByName.set(listed.fileName, contentHash);
   }
-  return hashByNameKey;
+  return hashByName;
 }
 
 /** Carries the lines of untracked files through a rename. Safe to repeat after a crash. */
 export async function moveChecksumList(
-  context: DriveContext,
+  context: TaskContext,
   sourcePath: string,
   targetPath: string,
 ): Promise<void> {
   const sourceListName = getChecksumListName(sourcePath);
+  const text = await readChecksumText(context, sourceListName);
+  if (text === null) return;
+
   const checksums: Checksums = new Map();
-  for (const [relativePath, contentHash] of parseChecksumList(
-    await readChecksumText(context, sourceListName),
-  )) {
+  for (const [relativePath, contentHash] of parseChecksumList(text)) {
     checksums.set(joinPath(targetPath, splitPath(relativePath).fileName), contentHash);
   }
   if (checksums.size > 0) {

@@ -8,12 +8,12 @@ import { MAX_METADATA_BYTES } from '../../destination/metadataFiles';
 import type { DirectoryEntry } from '../../ports/drive';
 import type { TaskContext } from '../context';
 import {
+  catchIsolatedError,
   hashDriveFile,
   indexByNameKey,
   isVisibleFile,
   listEntries,
   listEntriesAndDeletePartials,
-  rethrowIfFatal,
 } from '../driveAccess';
 import { joinPath, splitPath } from '../naming/directoryNames';
 import { getNameKey } from '../naming/sanitizeName';
@@ -49,13 +49,8 @@ async function isListCurrent(
 ): Promise<boolean> {
   if (list === undefined) return directory.checksumListHash === '';
   if (directory.checksumListHash === null || list.byteSize > MAX_METADATA_BYTES) return false;
-  try {
-    const { contentHash } = await hashDriveFile(context, getChecksumListPath(list.name));
-    return contentHash === directory.checksumListHash;
-  } catch (error) {
-    await rethrowIfFatal(context, error);
-    return false;
-  }
+  const digest = await catchIsolatedError(context, hashDriveFile(context, getChecksumListPath(list.name)));
+  return digest?.contentHash === directory.checksumListHash;
 }
 
 /** Lists the files that exist: tracked ones with their row's hash, others with their previous line. */
@@ -65,37 +60,55 @@ async function writeDirectoryList(
   list?: DirectoryEntry,
 ): Promise<void> {
   context.control.throwIfCancelled();
-  const entries = await listEntries(context, directory.relativePath).catch(async (error: unknown) => {
-    await rethrowIfFatal(context, error);
-    return null;
-  });
-  // The list of an unreadable directory stays stale until the directory can be read.
-  if (entries === null) return;
-
+  const entries = await catchIsolatedError(context, listEntries(context, directory.relativePath));
   const listName = list?.name ?? getChecksumListName(directory.relativePath);
   const previousText = list === undefined ? '' : await readChecksumText(context, listName);
-  const hashByNameKey = parseDirectoryHashes(previousText, directory.relativePath);
-  for (const [fileName, contentHash] of await listStoredHashes(context.database, directory.id)) {
-    hashByNameKey.set(getNameKey(fileName), contentHash);
-  }
+  // The list stays stale until both can be read.
+  if (entries === null || previousText === null) return;
 
-  const checksums: Checksums = new Map();
-  for (const { name } of entries.filter(isVisibleFile)) {
-    const contentHash = hashByNameKey.get(getNameKey(name));
-    if (contentHash !== undefined) checksums.set(joinPath(directory.relativePath, name), contentHash);
-  }
+  const storedHashes = await listStoredHashes(context.database, directory.id);
+  const hashByName = new Map([
+    ...parseDirectoryHashes(previousText, directory.relativePath),
+    ...storedHashes,
+  ]);
+  const text = formatChecksumList(selectListedFiles(hashByName, directory, entries.filter(isVisibleFile)));
+  if (list !== undefined || text !== '') await updateList(context, listName, { previousText, text });
 
-  const text = formatChecksumList(checksums);
-  if (text !== previousText || (text === '' && list !== undefined))
-    await writeChecksumText(context, listName, text);
   const listHash =
     text === '' ? '' : (await hashDriveFile(context, getChecksumListPath(listName))).contentHash;
   await setChecksumListHash(context.database, directory.id, listHash);
 }
 
+/** Uses the listed name where the drive has changed its letter case or Unicode form. */
+function selectListedFiles(
+  hashByName: Map<string, string>,
+  directory: Directory,
+  files: DirectoryEntry[],
+): Checksums {
+  const listedNames = new Set(files.map(({ name }) => name));
+  const fileByNameKey = indexByNameKey(files);
+  const checksums: Checksums = new Map();
+  for (const [name, contentHash] of hashByName) {
+    const listedName = listedNames.has(name) ? name : fileByNameKey.get(getNameKey(name))?.name;
+    if (listedName !== undefined) checksums.set(joinPath(directory.relativePath, listedName), contentHash);
+  }
+  return checksums;
+}
+
+function updateList(
+  context: TaskContext,
+  listName: string,
+  { previousText, text }: { previousText: string; text: string },
+): Promise<void> {
+  if (text !== previousText || text === '') return writeChecksumText(context, listName, text);
+  // The process that wrote it may have died before its flush.
+  return context.drive.flushFile(context.handle, getChecksumListPath(listName));
+}
+
 /** Users are expected to delete replaced files, and the list must still verify afterwards. */
 async function pruneReplacedFilesList(context: TaskContext): Promise<void> {
   const previousText = await readChecksumText(context, REPLACED_FILES_LIST_NAME);
+  if (previousText === null) return;
   const checksums = parseChecksumList(previousText);
   const entriesByDirectoryPath = new Map<string, Map<string, DirectoryEntry>>();
   for (const relativePath of [...checksums.keys()]) {
@@ -106,6 +119,5 @@ async function pruneReplacedFilesList(context: TaskContext): Promise<void> {
     if (!entries.has(getNameKey(fileName))) checksums.delete(relativePath);
   }
 
-  const text = formatChecksumList(checksums);
-  if (text !== previousText || text === '') await writeChecksumText(context, REPLACED_FILES_LIST_NAME, text);
+  await updateList(context, REPLACED_FILES_LIST_NAME, { previousText, text: formatChecksumList(checksums) });
 }

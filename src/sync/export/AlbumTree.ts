@@ -4,7 +4,7 @@ import type { Resource } from '../../ports/photoLibrary';
 import { createTaskQueue } from '../../ports/taskQueue';
 import { discoverDirectories } from '../albums/discoverDirectories';
 import type { TaskContext } from '../context';
-import { rethrowIfFatal } from '../driveAccess';
+import { catchIsolatedError } from '../driveAccess';
 import { getLinkKey, getPreferredFileName } from '../naming/fileNames';
 import { OpenDirectory, type UntrackedFile } from './OpenDirectory';
 
@@ -62,7 +62,7 @@ export class AlbumTree {
     for (const subdirectory of await listLinkableSubdirectories(this.context.database, this.album.id)) {
       this.context.control.throwIfCancelled();
       // An unreadable directory fails only the items that belong in it.
-      await this.getDirectory(subdirectory).catch((error: unknown) => rethrowIfFatal(this.context, error));
+      await catchIsolatedError(this.context, this.getDirectory(subdirectory));
     }
   }
 

@@ -1,5 +1,6 @@
 import type { SqlExecutor } from '../../database/database';
 import {
+  detachItem,
   saveItemRow,
   saveItemWithFiles,
   type ExportedFile,
@@ -23,7 +24,8 @@ export interface PassContext extends RunContext {
 }
 
 export interface FileFailure {
-  kind: ResourceKind;
+  /** Null when the failure is the whole item's. */
+  kind: ResourceKind | null;
   error: unknown;
 }
 
@@ -32,6 +34,23 @@ type StoredFile = ExportedFile & { state: 'done' | 'damaged' };
 /** Whether the file was once completely written to the drive. */
 export function isStored(file: ExportedFile | undefined): file is StoredFile {
   return file?.state === 'done' || file?.state === 'damaged';
+}
+
+export function createItem(albumDirectoryId: number, entry: QueueEntry): ExportedItem {
+  return {
+    albumDirectoryId,
+    assetId: entry.assetId,
+    status: 'pending',
+    errorCode: null,
+    sourceVersion: null,
+    mediaType: entry.mediaType,
+    creationDate: entry.creationDate,
+    omitsPairedVideo: false,
+    omitsEdits: false,
+    requiresReview: false,
+    isRetained: false,
+    files: [],
+  };
 }
 
 /** The working state of one queued item: its row, what went wrong and what was transferred. */
@@ -50,7 +69,7 @@ export class ItemJob {
     readonly item: ExportedItem,
   ) {}
 
-  findFile(kind: ResourceKind): ExportedFile | undefined {
+  findFile(kind: ResourceKind | null): ExportedFile | undefined {
     return this.item.files.find((file) => file.kind === kind);
   }
 
@@ -68,12 +87,8 @@ export class ItemJob {
     this.haveFilesChanged = true;
   }
 
-  hasFailed(kind: ResourceKind): boolean {
-    return this.failures.some((failure) => failure.kind === kind);
-  }
-
   /** Records the failure of one file, so that the item's other files are still processed. */
-  async isolateFailure(kind: ResourceKind, task: () => Promise<void>): Promise<void> {
+  async isolateFailure(kind: ResourceKind | null, task: () => Promise<void>): Promise<void> {
     try {
       await task();
     } catch (error) {
@@ -93,6 +108,12 @@ export class ItemJob {
   checkpoint(): Promise<void> {
     if (this.item.status === 'done') this.item.status = 'pending';
     return this.context.database.runTransaction((transaction) => this.save(transaction));
+  }
+
+  /** Leaves the stored files on the drive as the copy of a photo that has left the phone, and starts afresh. */
+  async detachStoredCopy(): Promise<void> {
+    await detachItem(this.context.database, this.item);
+    Object.assign(this.item, createItem(this.item.albumDirectoryId, this.entry));
   }
 
   hashSource(resource: Resource): Promise<FileDigest> {

@@ -22,6 +22,8 @@ export interface UntrackedFile {
 /** A directory that was listed once, and whose listing the run keeps up to date as it writes. */
 export class OpenDirectory {
   private readonly entryByNameKey: Map<string, DirectoryEntry>;
+  /** On a case-sensitive drive, the entries whose key another entry has too. */
+  private readonly shadowedEntryByName = new Map<string, DirectoryEntry>();
   private readonly recordedNameKeys = new Set<string>();
   private readonly untrackedFileByNameKey = new Map<string, UntrackedFile>();
   private writePreparation?: Promise<void>;
@@ -34,6 +36,10 @@ export class OpenDirectory {
     entries: DirectoryEntry[],
   ) {
     this.entryByNameKey = indexByNameKey(entries);
+    if (this.entryByNameKey.size === entries.length) return;
+    for (const entry of entries) {
+      if (this.findEntry(entry.name) !== entry) this.shadowedEntryByName.set(entry.name, entry);
+    }
   }
 
   static async open(context: TaskContext, row: Directory): Promise<OpenDirectory> {
@@ -66,7 +72,7 @@ export class OpenDirectory {
   }
 
   findEntry(fileName: string): DirectoryEntry | undefined {
-    return this.entryByNameKey.get(getNameKey(fileName));
+    return this.shadowedEntryByName.get(fileName) ?? this.entryByNameKey.get(getNameKey(fileName));
   }
 
   addFile(name: string, byteSize: number): void {
@@ -74,7 +80,7 @@ export class OpenDirectory {
   }
 
   removeFile(fileName: string): void {
-    this.entryByNameKey.delete(getNameKey(fileName));
+    if (!this.shadowedEntryByName.delete(fileName)) this.entryByNameKey.delete(getNameKey(fileName));
   }
 
   readonly isNameTaken = (fileName: string): boolean => {
@@ -111,10 +117,11 @@ export class OpenDirectory {
   private async readListedHashes(): Promise<Map<string, string>> {
     const { context, row } = this;
     const text = await readChecksumText(context, getChecksumListName(row.relativePath));
-    const hashByNameKey = parseDirectoryHashes(text, row.relativePath);
-    const pathPrefix = getNameKey(`${row.relativePath}/`);
-    for (const pathKey of await listDamagedPathKeys(context.database, context.destination.id)) {
-      if (pathKey.startsWith(pathPrefix)) hashByNameKey.delete(pathKey.slice(pathPrefix.length));
+    const damagedPathKeys = new Set(await listDamagedPathKeys(context.database, context.destination.id));
+    const hashByNameKey = new Map<string, string>();
+    for (const [name, contentHash] of parseDirectoryHashes(text ?? '', row.relativePath)) {
+      if (!damagedPathKeys.has(getNameKey(this.getPath(name))))
+        hashByNameKey.set(getNameKey(name), contentHash);
     }
     return hashByNameKey;
   }

@@ -4,7 +4,13 @@ import { createTaskQueue } from '../../ports/taskQueue';
 import { readChecksumText, writeChecksumText } from '../checksums/checksumFiles';
 import { formatChecksumList, REPLACED_FILES_LIST_NAME } from '../checksums/checksumFormat';
 import type { RunContext } from '../context';
-import { hashDriveFile, indexByNameKey, isSameContent, listEntries, rethrowIfFatal } from '../driveAccess';
+import {
+  catchIsolatedError,
+  hashDriveFile,
+  indexByNameKey,
+  isSameContent,
+  listEntries,
+} from '../driveAccess';
 import { joinPath, REPLACED_FILES_DIRECTORY } from '../naming/directoryNames';
 import { createNumberedFileName } from '../naming/fileNames';
 import { getNameKey } from '../naming/sanitizeName';
@@ -23,11 +29,8 @@ export class ReplacedFiles {
     const entry = directory.findEntry(file.fileName);
     if (entry === undefined) return;
     const sourcePath = directory.getPath(entry.name);
-    const digest = await hashDriveFile(this.context, sourcePath).catch(async (error: unknown) => {
-      // A file with unreadable sectors is moved too; it only gets no checksum line.
-      await rethrowIfFatal(this.context, error);
-      return null;
-    });
+    // A file with unreadable sectors is moved too; it only gets no checksum line.
+    const digest = await catchIsolatedError(this.context, hashDriveFile(this.context, sourcePath));
 
     if (digest?.byteSize === 0) {
       await drive.deleteFile(handle, sourcePath);
@@ -57,6 +60,7 @@ export class ReplacedFiles {
   /** Precedes the move. After a crash between the two, the end of the next run removes the line. */
   private async appendChecksum(relativePath: string, contentHash: string): Promise<void> {
     const text = await readChecksumText(this.context, REPLACED_FILES_LIST_NAME);
+    if (text === null) return;
     const completeLines = text.slice(0, text.lastIndexOf('\n') + 1);
     const line = formatChecksumList(new Map([[relativePath, contentHash]]));
     await writeChecksumText(this.context, REPLACED_FILES_LIST_NAME, `${completeLines}${line}`);

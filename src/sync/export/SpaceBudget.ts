@@ -1,28 +1,44 @@
 import type { DriveContext } from '../../destination/connection';
-import { AppError } from '../../ports/errors';
+import type { FileDigest } from '../../ports/drive';
 
 export const MIN_FREE_BYTES = 50_000_000;
 
 /** The drive's free space, read once per batch and reduced by each file, concurrent ones included. */
 export class SpaceBudget {
+  /** A write has filled the drive. The space that its partial file gives back does not count. */
+  isExhausted = false;
+  private readonly openWrites = new Set<Promise<unknown>>();
+
   private constructor(private freeByteCount: number) {}
 
   static async read({ drive, handle }: DriveContext): Promise<SpaceBudget> {
     return new SpaceBudget((await drive.getFreeSpace(handle)) ?? Infinity);
   }
 
-  /** Throws `driveFull` unless `MIN_FREE_BYTES` remain after `byteCount`. */
-  reserve(byteCount: number): void {
-    if (this.freeByteCount < byteCount + MIN_FREE_BYTES) {
-      throw new AppError(
-        'driveFull',
-        `freeByteCount=${this.freeByteCount}: expected at least ${byteCount} + ${MIN_FREE_BYTES}`,
-      );
+  /** Runs `write` if `MIN_FREE_BYTES` remain after `byteCount`, and otherwise resolves to null. */
+  async writeIfFits(byteCount: number, write: () => Promise<FileDigest>): Promise<FileDigest | null> {
+    while (this.freeByteCount < byteCount + MIN_FREE_BYTES) {
+      if (this.openWrites.size === 0) return null;
+      // A write that fails gives its space back.
+      await Promise.allSettled(this.openWrites);
     }
-    this.freeByteCount -= byteCount;
+
+    const digest = this.chargeWrite(byteCount, write);
+    this.openWrites.add(digest);
+    return digest.finally(() => this.openWrites.delete(digest));
   }
 
-  settle(reservedByteCount: number, writtenByteCount: number): void {
-    this.freeByteCount += reservedByteCount - writtenByteCount;
+  private async chargeWrite(
+    expectedByteCount: number,
+    write: () => Promise<FileDigest>,
+  ): Promise<FileDigest> {
+    this.freeByteCount -= expectedByteCount;
+    try {
+      const digest = await write();
+      this.freeByteCount -= digest.byteSize;
+      return digest;
+    } finally {
+      this.freeByteCount += expectedByteCount;
+    }
   }
 }

@@ -3,8 +3,8 @@ import type { FileDigest } from '../../ports/drive';
 import { getErrorCode } from '../../ports/errors';
 import type { Resource } from '../../ports/photoLibrary';
 import { waitForBoth } from '../concurrency';
-import { hashDriveFile, isSameContent, isSourceUnavailable, rethrowIfFatal } from '../driveAccess';
-import type { ItemJob } from './ItemJob';
+import { catchIsolatedError, hashDriveFile, isSameContent, isSourceUnavailable } from '../driveAccess';
+import { isStored, type ItemJob } from './ItemJob';
 import { isEdit } from './resources';
 
 /** `outdated`: the file is intact, but its source has changed. */
@@ -35,11 +35,9 @@ export async function findDriveCopy(job: ItemJob, storedFile: ExportedFile): Pro
 }
 
 /** Compares a stored file with its source, and with its recorded hash where the source is unavailable. */
-export async function compareStoredFile(
-  job: ItemJob,
-  resource: Resource,
-  file: ExportedFile,
-): Promise<Comparison> {
+export async function compareStoredFile(job: ItemJob, resource: Resource): Promise<Comparison> {
+  const file = job.findFile(resource.kind);
+  if (!isStored(file)) return 'missing';
   const copy = await findDriveCopy(job, file);
   if (copy === null) return 'missing';
   if (!copy.needsHashing && !maySourceHaveChanged(job, resource, file)) return 'current';
@@ -53,7 +51,12 @@ export async function compareStoredFile(
     recordIntactFile(job, copy.file, { ...driveDigest, sourceVersion });
     return 'current';
   }
-  if (driveDigest !== null && isSameContent(driveDigest, file)) return 'outdated';
+  if (driveDigest !== null && isSameContent(driveDigest, file)) {
+    // Without a version, a later run compares it again if this one ends before the copy.
+    job.setFile({ ...copy.file, state: 'done', sourceVersion: null });
+    await job.checkpoint();
+    return 'outdated';
+  }
   await markDamaged(job, copy.file);
   return 'damaged';
 }
@@ -97,13 +100,8 @@ async function hashSourceIfAvailable(
 }
 
 /** Returns null for a file that cannot be read from a connected drive. */
-async function hashDriveCopy(job: ItemJob, copy: DriveCopy): Promise<FileDigest | null> {
-  try {
-    return await hashDriveFile(job.context, copy.relativePath);
-  } catch (error) {
-    await rethrowIfFatal(job.context, error);
-    return null;
-  }
+function hashDriveCopy({ context }: ItemJob, copy: DriveCopy): Promise<FileDigest | null> {
+  return catchIsolatedError(context, hashDriveFile(context, copy.relativePath));
 }
 
 function recordIntactFile(

@@ -1,12 +1,10 @@
 import { listItemsByIds, releaseFiles, type ExportedFile } from '../../database/itemRepository';
 import type { FileDigest } from '../../ports/drive';
 import type { Resource } from '../../ports/photoLibrary';
-import { hashDriveFile, rethrowIfFatal } from '../driveAccess';
-import { splitFileName } from '../naming/fileNames';
 import { getNameKey } from '../naming/sanitizeName';
+import { findLinkMatch } from './findLinkMatch';
 import { isStored, type ItemJob } from './ItemJob';
 import type { UntrackedFile } from './OpenDirectory';
-import { findStem } from './planFileNames';
 
 /**
  * Looks for a file with the content of `resource` that is already on the drive, as after a
@@ -23,7 +21,7 @@ export async function linkExistingFile(
   const digest = await job.hashSource(resource);
 
   return tree.enqueueLink(async () => {
-    const match = await findMatch(job, candidates, digest);
+    const match = await findLinkMatch(job, candidates, digest);
     if (match === undefined) return false;
     await drive.flushFile(handle, match.directory.getPath(match.entry.name));
     await recordLink(job, match, createLinkedFile(job, resource, match, digest), {
@@ -31,52 +29,6 @@ export async function linkExistingFile(
     });
     return true;
   });
-}
-
-/** Recorded hashes come first. Files are read only when none matches, since a list can be wrong. */
-async function findMatch(
-  job: ItemJob,
-  candidates: UntrackedFile[],
-  digest: FileDigest,
-): Promise<UntrackedFile | undefined> {
-  const stem = findStem(job);
-  const hasItemStem = ({ entry }: UntrackedFile) =>
-    splitFileName(entry.name).stem.replace(/_edited$/, '') === stem;
-  const available = candidates.filter(
-    ({ directory, entry }) => entry.byteSize === digest.byteSize && directory.isUntracked(entry.name),
-  );
-  const ordered = [...available.filter(hasItemStem), ...available.filter((file) => !hasItemStem(file))];
-
-  for (const file of ordered) {
-    if ((await getRecordedHash(file)) === digest.contentHash) return file;
-  }
-  for (const file of ordered) {
-    if (getRowHash(file) === undefined && (await readHash(job, file)) === digest.contentHash) return file;
-  }
-  return undefined;
-}
-
-function getRowHash({ orphan, entry }: UntrackedFile): string | undefined {
-  return orphan?.byteSize === entry.byteSize ? (orphan.contentHash ?? undefined) : undefined;
-}
-
-async function getRecordedHash(file: UntrackedFile): Promise<string | undefined> {
-  if (file.actualHash !== undefined) return file.actualHash;
-  if (file.orphan !== undefined) return getRowHash(file);
-  return (await file.directory.getListedHashes()).get(getNameKey(file.entry.name));
-}
-
-/** An unreadable file matches nothing. */
-async function readHash(job: ItemJob, file: UntrackedFile): Promise<string> {
-  try {
-    file.actualHash ??= (
-      await hashDriveFile(job.context, file.directory.getPath(file.entry.name))
-    ).contentHash;
-  } catch (error) {
-    await rethrowIfFatal(job.context, error);
-    file.actualHash = '';
-  }
-  return file.actualHash;
 }
 
 function createLinkedFile(

@@ -3,22 +3,22 @@ import { saveItemResult, type ItemResult, type Stage } from '../../database/runQ
 import { getErrorCode, type ErrorCode } from '../../ports/errors';
 import type { Resource } from '../../ports/photoLibrary';
 import type { FileFailure, ItemJob } from './ItemJob';
-import { findOriginal, isOmittedEdit, isOmittedPairedVideo, listResourcesByAsset } from './resources';
+import { findOriginal, isOmittedEdit, isOmittedPairedVideo } from './resources';
 import { checkItem, syncItem } from './syncItem';
 
 const CLOUD_ERROR_CODES: ErrorCode[] = ['cloudOnly', 'networkUnavailable'];
 
-/**
- * Processes one queued item, then commits its row and its outcome in one transaction.
- * `resources` is undefined when they could not be listed for the whole batch.
- */
-export async function processItem(job: ItemJob, stage: Stage, resources?: Resource[]): Promise<void> {
-  const { database, photoLibrary } = job.context;
-  const { assetId } = job.entry;
+/** Processes one queued item, then commits its row and its outcome in one transaction. */
+export async function processItem(
+  job: ItemJob,
+  stage: Stage,
+  listResources: () => Promise<Resource[]>,
+): Promise<void> {
+  const { database } = job.context;
   const previousStatus = job.item.status;
 
-  await job.isolateFailure('photo', async () => {
-    job.resources = resources ?? (await listResourcesByAsset(photoLibrary, [assetId])).get(assetId) ?? [];
+  await job.isolateFailure(null, async () => {
+    job.resources = await listResources();
     const original = findOriginal(job.resources);
     if (stage === 'check') await checkItem(job);
     else if (original !== undefined) await syncItem(job, original);
@@ -53,7 +53,7 @@ function createResult(job: ItemJob, stage: Stage): ItemResult {
   const errorCode = getFailureCode(job, failure);
   if (errorCode === 'unknown')
     console.warn(`assetId=${job.entry.assetId} failed unexpectedly`, failure.error);
-  const resource = job.findResource(failure.kind);
+  const resource = failure.kind === null ? findOriginal(job.resources) : job.findResource(failure.kind);
   const file = job.findFile(failure.kind);
   return {
     ...totals,
@@ -78,12 +78,13 @@ function getFailureCode(job: ItemJob, failure: FileFailure): ErrorCode {
 }
 
 function getSyncedState(job: ItemJob, { outcome, errorCode }: ItemResult): Partial<ExportedItem> {
-  const { creationDate, sourceVersion } = job.entry;
+  const { creationDate, mediaType, sourceVersion } = job.entry;
   if (outcome === 'failed' || outcome === 'cloudOnly') return { status: outcome, errorCode, creationDate };
   return {
     status: 'done',
     errorCode: null,
     creationDate,
+    mediaType,
     sourceVersion,
     omitsPairedVideo: job.resources.some((resource) => isOmittedPairedVideo(resource, job.context.settings)),
     omitsEdits: job.resources.some((resource) => isOmittedEdit(resource, job.context.settings)),

@@ -6,7 +6,7 @@ import { forEachConcurrently, waitForBoth } from '../concurrency';
 import type { RunContext } from '../context';
 import { AlbumTree } from './AlbumTree';
 import type { ErrorSeries } from './ErrorSeries';
-import { ItemJob, type PassContext } from './ItemJob';
+import { createItem, ItemJob, type PassContext } from './ItemJob';
 import { processItem } from './processItem';
 import { ReplacedFiles } from './ReplacedFiles';
 import { listResourcesByAsset } from './resources';
@@ -26,7 +26,7 @@ export interface Pass {
 interface Batch {
   entries: QueueEntry[];
   itemByAssetId: Map<string, ExportedItem>;
-  resourcesByAsset?: Map<string, Resource[]>;
+  listResources: (assetId: string) => Promise<Resource[]>;
 }
 
 /** Processes the album's pending items of one stage, loading each batch during the previous one. */
@@ -50,16 +50,19 @@ async function loadBatch(context: RunContext, { album, stage }: Pass, afterId: n
   const { database, photoLibrary, run } = context;
   const queueKey = { runId: run.id, albumDirectoryId: album.id };
   const entries = await listQueueEntries(database, queueKey, { stage, afterId, limit: BATCH_SIZE });
-  if (entries.length === 0) return { entries, itemByAssetId: new Map() };
-
   const assetIds = entries.map(({ assetId }) => assetId);
   const idsOnPhone = entries
     .filter(({ sourceVersion }) => sourceVersion !== null)
     .map(({ assetId }) => assetId);
-  const items = await listItemsOfAssets(database, album.id, assetIds);
-  // If one asset makes the call fail, each item lists its own resources and only that one fails.
-  const resourcesByAsset = await listResourcesByAsset(photoLibrary, idsOnPhone).catch(() => undefined);
-  return { entries, itemByAssetId: new Map(items.map((item) => [item.assetId, item])), resourcesByAsset };
+  const items = entries.length === 0 ? [] : await listItemsOfAssets(database, album.id, assetIds);
+  const batchResources = await listResourcesByAsset(photoLibrary, idsOnPhone).catch(() => null);
+
+  async function listResources(assetId: string): Promise<Resource[]> {
+    // If one asset made the batch's call fail, each item lists its own and only that one fails.
+    const resourcesByAsset = batchResources ?? (await listResourcesByAsset(photoLibrary, [assetId]));
+    return resourcesByAsset.get(assetId) ?? [];
+  }
+  return { entries, itemByAssetId: new Map(items.map((item) => [item.assetId, item])), listResources };
 }
 
 function processBatch(
@@ -73,33 +76,16 @@ function processBatch(
     const job = new ItemJob(
       context,
       entry,
-      batch.itemByAssetId.get(entry.assetId) ?? createItem(album, entry),
+      batch.itemByAssetId.get(entry.assetId) ?? createItem(album.id, entry),
     );
-    const resources = batch.resourcesByAsset && (batch.resourcesByAsset.get(entry.assetId) ?? []);
 
     progress.startItem(entry, album.albumId);
     try {
-      await processItem(job, stage, resources);
+      await processItem(job, stage, () => batch.listResources(entry.assetId));
       progress.finishItem(entry, job.readByteCount);
     } finally {
       progress.releaseItem(entry);
     }
-    errorSeries.record(job.failures);
+    await errorSeries.record(job.failures);
   });
-}
-
-function createItem(album: AlbumDirectory, entry: QueueEntry): ExportedItem {
-  return {
-    albumDirectoryId: album.id,
-    assetId: entry.assetId,
-    status: 'pending',
-    errorCode: null,
-    sourceVersion: null,
-    creationDate: entry.creationDate,
-    omitsPairedVideo: false,
-    omitsEdits: false,
-    requiresReview: false,
-    isRetained: false,
-    files: [],
-  };
 }

@@ -1,4 +1,4 @@
-import { listActiveDirectories, setPartialFileFlag } from '../../database/directoryRepository';
+import { getFilePath, listActiveDirectories, setPartialFileFlag } from '../../database/directoryRepository';
 import {
   listItemsWithUnconfirmedFiles,
   saveItemWithFiles,
@@ -7,13 +7,13 @@ import {
 } from '../../database/itemRepository';
 import type { TaskContext } from '../context';
 import {
+  catchIsolatedError,
   catchNotFound,
   hashDriveFile,
   isSameContent,
   listEntriesAndDeletePartials,
   rethrowIfFatal,
 } from '../driveAccess';
-import { joinPath } from '../naming/directoryNames';
 
 /** Settles the writes that a crash or an unplug cut short, in selected albums and others alike. */
 export async function recoverWrites(context: TaskContext): Promise<void> {
@@ -21,18 +21,13 @@ export async function recoverWrites(context: TaskContext): Promise<void> {
   const directories = await listActiveDirectories(database);
 
   for (const { id, relativePath } of directories.filter((directory) => directory.mayHavePartialFiles)) {
-    try {
-      await listEntriesAndDeletePartials(context, relativePath);
-      await setPartialFileFlag(database, id, { mayHavePartialFiles: false });
-    } catch (error) {
-      await rethrowIfFatal(context, error);
-    }
+    const entries = await catchIsolatedError(context, listEntriesAndDeletePartials(context, relativePath));
+    if (entries !== null) await setPartialFileFlag(database, id, { mayHavePartialFiles: false });
   }
 
   for (const item of await listItemsWithUnconfirmedFiles(database)) {
     for (const file of item.files.filter(({ state }) => state === 'unconfirmed')) {
-      const directoryPath = directories.find(({ id }) => id === file.directoryId)?.relativePath ?? '';
-      file.state = await confirmFile(context, item, file, joinPath(directoryPath, file.fileName));
+      file.state = await confirmFile(context, item, file, await getFilePath(database, file));
     }
     await database.runTransaction((transaction) => saveItemWithFiles(transaction, item));
   }

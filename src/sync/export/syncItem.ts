@@ -53,9 +53,18 @@ export async function checkItem(job: ItemJob): Promise<void> {
 }
 
 async function isOnDrive(job: ItemJob, original: Resource, resource: Resource): Promise<boolean> {
-  const file = job.findFile(resource.kind);
-  const comparison = isStored(file) ? await compareStoredFile(job, resource, file) : 'missing';
-  return comparison === 'missing' ? linkExistingFile(job, original, resource) : comparison === 'current';
+  const comparison = await compareStoredFile(job, resource);
+  if (comparison === 'outdated' && resource === original && isOtherPhoto(job)) await job.detachStoredCopy();
+  else if (comparison !== 'missing') return comparison === 'current';
+
+  if (!(await linkExistingFile(job, original, resource))) return false;
+  // A link can rest on a recorded hash, whereas a deep compare must read the file.
+  return job.context.run.kind === 'sync' || (await compareStoredFile(job, resource)) === 'current';
+}
+
+/** Android's ids are paths, which a later photo can reuse. An edit in place keeps the capture date. */
+function isOtherPhoto({ item, entry }: ItemJob): boolean {
+  return item.isRetained || item.creationDate !== entry.creationDate;
 }
 
 function exportPlannedFile(job: ItemJob, resource: Resource): Promise<void> {

@@ -30,9 +30,9 @@ export function isDirectoryNameOfTitle(name: string, title: string): boolean {
   return getNameKey(name) === getNameKey(sanitizeTitle(title));
 }
 
-/** True for `Trip (2)` and the title `Trip`. */
-export function isNumberedDirectoryNameOfTitle(name: string, title: string): boolean {
-  return COUNTER.test(name) && isDirectoryNameOfTitle(name.replace(COUNTER, ''), title);
+/** `Trip` for `Trip (2)`. */
+export function removeCounter(name: string): string {
+  return name.replace(COUNTER, '');
 }
 
 /** `YYYY/MM` in local time for All Photos; empty for an album. */

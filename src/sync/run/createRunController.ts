@@ -10,7 +10,8 @@ import { ProgressTracker } from './ProgressTracker';
 import { runMachine } from './runMachine';
 import { RunSession } from './RunSession';
 
-const PROGRESS_INTERVAL_MS = 100;
+// With the changes of phase, this stays within 10 updates a second.
+const PROGRESS_INTERVAL_MS = 150;
 
 export interface RunController {
   startRun: (request: RunRequest) => Promise<void>;

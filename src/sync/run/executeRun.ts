@@ -1,5 +1,4 @@
 import { setLastSyncTime, type AlbumDirectory } from '../../database/albumDirectoryRepository';
-import { setLastBackupTime } from '../../database/destinationRepository';
 import {
   dequeueDownloads,
   enqueueDownloads,
@@ -25,14 +24,20 @@ export function executeRun(context: RunContext, albums: AlbumDirectory[]): Promi
 
 /** New items come first, so that they are safe before anything slow begins. */
 async function syncAlbums(context: RunContext, albums: AlbumDirectory[]): Promise<void> {
-  const { database, device, destination, progress, run } = context;
+  const { database, device, progress, run } = context;
   const step = run.kind === 'sync' ? 'copying' : 'comparing';
 
   progress.setStep(step);
-  await processStage(context, albums, 'export');
+  await processStage(context, albums, 'export').catch(async (error: unknown) => {
+    // A full drive ends every run at this point, and its older files must still be compared.
+    if (getErrorCode(error) === 'driveFull') {
+      await compareOldFiles(context, albums);
+      await writeChecksumLists(context);
+    }
+    throw error;
+  });
 
-  progress.setStep('checking');
-  for (const album of albums) await runQuickCompare(context, album);
+  await compareOldFiles(context, albums);
   await reloadQueue(context, step);
   await processStage(context, albums, 'retry');
   await processStage(context, albums, 'check');
@@ -46,7 +51,11 @@ async function syncAlbums(context: RunContext, albums: AlbumDirectory[]): Promis
 
   const albumDirectoryIds = albums.map(({ id }) => id);
   await setLastSyncTime(database, albumDirectoryIds, device.getCurrentTime());
-  await setLastBackupTime(database, destination.id, device.getCurrentTime());
+}
+
+async function compareOldFiles(context: RunContext, albums: AlbumDirectory[]): Promise<void> {
+  context.progress.setStep('checking');
+  for (const album of albums) await runQuickCompare(context, album);
 }
 
 async function checkDrive(context: RunContext, albums: AlbumDirectory[]): Promise<void> {
@@ -68,7 +77,7 @@ async function processStage(
   stage: Stage,
   { isNetworkAllowed } = { isNetworkAllowed: false },
 ): Promise<void> {
-  const errorSeries = new ErrorSeries();
+  const errorSeries = new ErrorSeries(context);
   for (const album of albums) await processQueue(context, { album, stage, isNetworkAllowed, errorSeries });
 }
 

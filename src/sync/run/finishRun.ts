@@ -1,4 +1,5 @@
 import type { Database } from '../../database/database';
+import { setLastBackupTime } from '../../database/destinationRepository';
 import { compactRunItems } from '../../database/runReportRepository';
 import {
   deleteOldRuns,
@@ -8,11 +9,10 @@ import {
   updateRunCounts,
   type RunEnding,
 } from '../../database/runRepository';
-import { getErrorCode, type ErrorCode } from '../../ports/errors';
+import { getErrorCode } from '../../ports/errors';
+import { isDriveError } from '../driveAccess';
 import type { InterruptionReason, SyncRun } from '../types';
 import type { CancelReason } from './RunControl';
-
-const DRIVE_ERROR_CODES: ErrorCode[] = ['driveIoError', 'notWritable', 'notFound', 'alreadyExists'];
 
 export const COMPLETED: RunEnding = { state: 'completed', interruptionReason: null, errorCode: null };
 
@@ -29,7 +29,7 @@ export function classifyRunError(
   if (wasUnplugged || errorCode === 'driveUnavailable') return createInterruption('driveDisconnected');
   if (cancelReason === 'system') return createInterruption('system');
   if (errorCode === 'driveFull') return createInterruption('driveFull');
-  if (DRIVE_ERROR_CODES.includes(errorCode)) return createInterruption('driveErrors');
+  if (isDriveError(error)) return createInterruption('driveErrors');
   return { state: 'failed', interruptionReason: null, errorCode };
 }
 
@@ -45,6 +45,8 @@ export function finishRun(
     await saveRunEnding(transaction, runId, ending, timing);
     const run = await getRun(transaction, runId);
     if (run.state === 'completed') {
+      const isBackup = run.kind !== 'driveCheck' && run.copiedCount + run.skippedCount > 0;
+      if (isBackup) await setLastBackupTime(transaction, run.destinationId, run.endedAt ?? run.startedAt);
       await deleteOldRuns(transaction, run.destinationId);
       await compactRunItems(transaction, run.destinationId);
     }

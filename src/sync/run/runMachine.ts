@@ -23,6 +23,9 @@ function requireSteps({ steps }: MachineContext): RunSteps {
   return steps;
 }
 
+// xstate reads only the type of this value.
+const types: { context?: MachineContext; events?: MachineEvent } = {};
+
 const startTransition = {
   START: { target: 'scanning', actions: 'beginAttempt' },
 } as const;
@@ -32,7 +35,7 @@ const startTransition = {
  * rejection does, so that no write is still in flight when the run is shown as paused.
  */
 export const runMachine = setup({
-  types: { context: {} as MachineContext, events: {} as MachineEvent },
+  types,
   actors: {
     prepare: fromPromise<number, MachineContext>(({ input }) => requireSteps(input).prepare()),
     execute: fromPromise<unknown, MachineContext>(({ input }) => requireSteps(input).execute()),
