@@ -1,8 +1,14 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import type { FlaggedGroup, FlaggedItem } from '../library/types';
+import type { FlaggedGroup, FlaggedItem, FlaggedSelection } from '../library/types';
 import { useApplication } from './ApplicationProvider';
 
 const PAGE_SIZE = 50;
+
+export interface DeletionRequest {
+  selection: FlaggedSelection;
+  /** What the confirmation told the user. Nothing is deleted if the selection no longer matches. */
+  confirmedCounts: Pick<FlaggedGroup, 'itemCount' | 'offPhoneItemCount'>;
+}
 
 /** Undefined while loading. */
 export function useFlaggedGroups(): FlaggedGroup[] | undefined {
@@ -25,5 +31,9 @@ export function useKeepFlaggedItems() {
 }
 
 export function useDeleteFlaggedItems() {
-  return useMutation({ mutationFn: useApplication().deleteFlaggedItems });
+  const { deleteFlaggedItems } = useApplication();
+  return useMutation({
+    mutationFn: ({ selection, confirmedCounts }: DeletionRequest) =>
+      deleteFlaggedItems(selection, confirmedCounts),
+  });
 }

@@ -112,7 +112,7 @@ test('copying what fits ends with Drive full', async () => {
 test('an unexpected failure can be tried again', async () => {
   const app = await createOnboardedApp({ albums: { Trip: createPhotos(2) } });
   await renderApp(app);
-  await screen.findByText('2 new to back up');
+  await screen.findByText('2 to back up');
   jest
     .spyOn(app.fakes.photoLibrary, 'getLibraryState')
     .mockRejectedValueOnce(new AppError('unknown', 'injected'));

@@ -129,11 +129,13 @@ export const syncProgressScenarios: Scenario[] = [
   },
   {
     name: 'progress-drive-errors',
-    arrange: [
-      ...THREE_ALBUMS,
-      failCalls('photoLibrary.exportResource', 'driveIoError', { afterCallCount: 10 }),
+    arrange: [...CONNECTED, failCalls('photoLibrary.exportResource', 'driveIoError', { afterCallCount: 10 })],
+    steps: [
+      SYNC_ALL,
+      waitForText('IMG_'),
+      failCalls('drive.writeTextFile', 'driveIoError'),
+      waitForText('Check the cable'),
     ],
-    steps: [SYNC_ALL, waitForText('Check the cable')],
   },
   {
     name: 'progress-stopped-by-system',

@@ -36,7 +36,7 @@ export function FlaggedGroupHeader({ group, actions }: { group: FlaggedGroup; ac
           variant="body"
           color="danger"
           onPress={() => {
-            actions.deleteItems(selection, createGroupConfirmation(group));
+            actions.deleteItems({ selection, confirmedCounts: group }, createGroupConfirmation(group));
           }}
         />
       </View>

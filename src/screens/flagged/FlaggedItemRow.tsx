@@ -74,7 +74,8 @@ export function FlaggedItemRow({ group, index, actions }: FlaggedItemRowProps) {
             icon={Trash}
             color="danger"
             onPress={() => {
-              actions.deleteItems(selection, createItemConfirmation(item));
+              const confirmedCounts = { itemCount: 1, offPhoneItemCount: item.isOnPhone ? 0 : 1 };
+              actions.deleteItems({ selection, confirmedCounts }, createItemConfirmation(item));
             }}
           />
         </View>

@@ -2,7 +2,7 @@ import type { FlaggedSelection } from '../../library/types';
 import type { Confirmation } from '../../ports/dialogs';
 import { useActiveDestination } from '../../queries/useDestinations';
 import { useCapabilities, useDialogs } from '../../queries/useDevice';
-import { useDeleteFlaggedItems, useKeepFlaggedItems } from '../../queries/useFlagged';
+import { useDeleteFlaggedItems, useKeepFlaggedItems, type DeletionRequest } from '../../queries/useFlagged';
 import { useProGate } from '../../queries/useProGate';
 import type { DeletionResult } from '../../sync/types';
 import { getErrorMessage } from '../../ui/errorMessages';
@@ -12,7 +12,7 @@ import { showToast } from '../../ui/toast';
 export interface FlaggedActions {
   keepItems: (selection: FlaggedSelection) => void;
   /** Needs a connected drive, Pro and the user's confirmation, in that order. */
-  deleteItems: (selection: FlaggedSelection, confirmation: Confirmation) => void;
+  deleteItems: (request: DeletionRequest, confirmation: Confirmation) => void;
 }
 
 export function useFlaggedActions(): FlaggedActions & { isKeeping: boolean; isDeleting: boolean } {
@@ -38,9 +38,9 @@ export function useFlaggedActions(): FlaggedActions & { isKeeping: boolean; isDe
     });
   }
 
-  async function confirmDeletion(selection: FlaggedSelection, confirmation: Confirmation): Promise<void> {
+  async function confirmDeletion(request: DeletionRequest, confirmation: Confirmation): Promise<void> {
     if (await dialogs.showConfirmation(confirmation))
-      deletion.mutate(selection, { onSuccess: showDeletionResult });
+      deletion.mutate(request, { onSuccess: showDeletionResult });
   }
 
   return {
@@ -51,8 +51,8 @@ export function useFlaggedActions(): FlaggedActions & { isKeeping: boolean; isDe
         },
       });
     },
-    deleteItems(selection, confirmation) {
-      if (destination?.state === 'connected') runWithPro(() => void confirmDeletion(selection, confirmation));
+    deleteItems(request, confirmation) {
+      if (destination?.state === 'connected') runWithPro(() => void confirmDeletion(request, confirmation));
       else showToast({ tone: 'warning', title: 'Connect the drive to delete from it' });
     },
     isKeeping: keeping.isPending,

@@ -3,7 +3,6 @@ import type { Destination } from '../../destination/types';
 import type { Capabilities } from '../../ports/device';
 import type { SyncRun } from '../../sync/types';
 import { getErrorMessage } from '../../ui/errorMessages';
-import { formatBytes } from '../../ui/format';
 import type { DriveLight } from '../../ui/illustrations/DriveIllustration';
 import type { PillProps } from '../../ui/Pill';
 import { INTERRUPTION_TITLES, RUN_KIND_NAMES } from '../sync-report/describeRun';
@@ -49,18 +48,13 @@ export function describeInterruption(
         pill: { label: `Waiting for ${run.volumeName}`, tone: 'warning' },
         drive: 'unplugged',
       };
-    case 'driveFull': {
-      const freeByteCount = destination?.freeByteCount ?? null;
+    case 'driveFull':
       return {
         title: INTERRUPTION_TITLES.driveFull,
         message: `Progress is saved, but the rest isn't backed up. Free up space on ${run.volumeName} and tap Resume, or choose another drive.`,
-        pill: {
-          label: freeByteCount === null ? 'No space left' : `${formatBytes(freeByteCount)} free`,
-          tone: 'warning',
-        },
+        pill: { label: 'Out of space', tone: 'warning' },
         drive: 'warning',
       };
-    }
     case 'driveErrors':
       return {
         title: INTERRUPTION_TITLES.driveErrors,

@@ -24,7 +24,7 @@ function FailureRow({ failure, subtitle }: { failure: RunFailure; subtitle: stri
       subtitle={subtitle}
       leading={
         <View style={styles.thumbnail}>
-          <Thumbnail assetId={failure.assetId} size={52} />
+          <Thumbnail assetId={failure.assetId === '' ? null : failure.assetId} size={52} />
           <View style={styles.badge}>
             <IconDisc icon={X} tone="danger" />
           </View>
@@ -49,7 +49,11 @@ function FailureGroup({ errorCode, failures }: { errorCode: ErrorCode; failures:
         />
       )}
       {failures.slice(0, rowCount).map((failure, index) => (
-        <FailureRow key={index} failure={failure} subtitle={isSingle ? reason : failure.albumTitle} />
+        <FailureRow
+          key={index}
+          failure={failure}
+          subtitle={isSingle ? reason : failure.albumTitle || 'From an earlier backup'}
+        />
       ))}
       {failures.length > rowCount && (
         <ListRow

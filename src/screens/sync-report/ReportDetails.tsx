@@ -20,6 +20,7 @@ const CLEANUP_HOLD_MESSAGES: Record<CleanupHoldReason, string> = {
   incompleteScan: "Automatic cleanup waited, because the app couldn't see your whole library.",
   failedItems: "Automatic cleanup waited, because some items couldn't be backed up.",
   cloudOnlyItems: 'Automatic cleanup waited, because some originals are only in iCloud.',
+  pendingItems: "Automatic cleanup waited, because some items weren't ready to back up.",
   requiresReview: 'Automatic cleanup left these for you to decide. They may be your only copies.',
 };
 
