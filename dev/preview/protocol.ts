@@ -53,8 +53,8 @@ export interface SessionServer {
   runActionStep(index: number): Promise<void>;
   /** Deletes the phone's data and the drives that the preview created. */
   resetPhone(): Promise<void>;
-  /** Its answer follows those of the earlier calls that needed no I/O. */
-  ping(): void;
+  /** How many port calls the app has made. It stops growing when the app is idle. */
+  getCallCount(): Promise<number>;
 }
 
 export interface SessionEvents {

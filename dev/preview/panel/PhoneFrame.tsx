@@ -6,16 +6,15 @@ const PANEL_WIDTH = 380;
 const FRAME_MARGIN = 72;
 const MIN_SCALE = 0.4;
 
-export type ColorScheme = 'light dark' | 'light' | 'dark';
+export type FrameTheme = 'system' | 'light' | 'dark';
 
 interface PhoneFrameProps {
   url: string;
   sizeName: ScreenSizeName;
-  /** An iframe's `color-scheme` sets `prefers-color-scheme` for its page. */
-  colorScheme: ColorScheme;
+  theme: FrameTheme;
 }
 
-export function PhoneFrame({ url, sizeName, colorScheme }: PhoneFrameProps) {
+export function PhoneFrame({ url, sizeName, theme }: PhoneFrameProps) {
   const windowSize = useWindowDimensions();
   const { width, height } = SCREEN_SIZES[sizeName];
   const widthScale = (windowSize.width - PANEL_WIDTH - FRAME_MARGIN) / width;
@@ -24,7 +23,7 @@ export function PhoneFrame({ url, sizeName, colorScheme }: PhoneFrameProps) {
 
   return (
     <main className={`frame ${sizeName}`} style={{ width: width * scale, height: height * scale }}>
-      <iframe title="Phone" src={url} style={{ width, height, colorScheme, scale }} />
+      <iframe title="Phone" src={url} data-theme={theme} style={{ width, height, scale }} />
     </main>
   );
 }

@@ -4,7 +4,7 @@ import type { PhoneRequest } from '../protocol';
 import { SCREEN_SIZES, type ScreenSizeName } from '../screenSizes';
 import { Button, Section, Select } from './fields';
 import { ClockSection, DrivesSection, PhotosSection, StoreSection } from './sections';
-import { PhoneFrame, type ColorScheme } from './PhoneFrame';
+import { PhoneFrame, type FrameTheme } from './PhoneFrame';
 
 interface PreviewProps {
   request: PhoneRequest;
@@ -28,7 +28,7 @@ export function Preview({ request, session, scenarioNames }: PreviewProps) {
   const { controls, server } = session;
   const state = useSyncExternalStore(session.events.stateChange.subscribe, session.getState);
   const [sizeName, setSizeName] = useState<ScreenSizeName>('phone');
-  const [colorScheme, setColorScheme] = useState<ColorScheme>('light dark');
+  const [theme, setTheme] = useState<FrameTheme>('system');
   const [launchCount, setLaunchCount] = useState(0);
   const [isResetting, setIsResetting] = useState(false);
 
@@ -41,12 +41,7 @@ export function Preview({ request, session, scenarioNames }: PreviewProps) {
   if (isResetting) return null;
   return (
     <>
-      <PhoneFrame
-        key={launchCount}
-        url={getPhoneUrl(request, sizeName)}
-        sizeName={sizeName}
-        colorScheme={colorScheme}
-      />
+      <PhoneFrame key={launchCount} url={getPhoneUrl(request, sizeName)} sizeName={sizeName} theme={theme} />
       <aside aria-label="Preview controls">
         <h1>Photo Backup USB preview</h1>
         <Section title="Device">
@@ -82,13 +77,13 @@ export function Preview({ request, session, scenarioNames }: PreviewProps) {
           />
           <Select
             label="Theme"
-            value={colorScheme}
+            value={theme}
             options={[
-              ['light dark', 'System'],
+              ['system', 'System'],
               ['light', 'Light'],
               ['dark', 'Dark'],
             ]}
-            onChange={setColorScheme}
+            onChange={setTheme}
           />
           <Button
             label="Relaunch"

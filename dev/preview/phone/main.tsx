@@ -3,6 +3,7 @@ import { openSession, parsePhoneRequest } from '../pageSession';
 import { renderPage } from '../renderPage';
 import { createPreviewServices } from './createPreviewServices';
 import { applyFontScale } from './fontScale';
+import { followFrameTheme } from './frameTheme';
 import { playScenario } from './playScenario';
 import { showNotice } from './systemPrompts';
 
@@ -14,6 +15,7 @@ async function offerRelaunch(): Promise<void> {
 await renderPage(async () => {
   const parameters = new URLSearchParams(location.search);
   applyFontScale(Number(parameters.get('fontScale') ?? 1));
+  followFrameTheme();
   const session = await openSession(parsePhoneRequest(parameters));
   session.events.processEnd.subscribe(() => void offerRelaunch());
   void playScenario(session, await session.server.launchApp());

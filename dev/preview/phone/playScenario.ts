@@ -3,22 +3,31 @@ import type { SerializedStep } from '../protocol';
 import { playUserStep, waitForDuration } from './userSteps';
 
 const IDLE_DURATION_MS = 300;
-/** A looping animation changes the document for as long as it is shown. */
-const MAX_IDLE_ATTEMPT_COUNT = 6;
+/** A run calls ports until it ends, and a looping animation changes the document while it is shown. */
+const MAX_CALL_ATTEMPT_COUNT = 40;
+const MAX_MUTATION_ATTEMPT_COUNT = 5;
+
+async function waitUntilUnchanged(getCount: () => Promise<number>, maxAttemptCount: number): Promise<void> {
+  let count = await getCount();
+  for (let attempt = 0; attempt < maxAttemptCount; attempt++) {
+    const previousCount = count;
+    await waitForDuration(IDLE_DURATION_MS);
+    count = await getCount();
+    if (count === previousCount) return;
+  }
+}
 
 async function waitUntilIdle(session: Session): Promise<void> {
+  await waitUntilUnchanged(session.server.getCallCount, MAX_CALL_ATTEMPT_COUNT);
+
   let mutationCount = 0;
   const observer = new MutationObserver(() => mutationCount++);
   observer.observe(document.body, { subtree: true, childList: true, attributes: true, characterData: true });
-
-  for (let attempt = 0; attempt < MAX_IDLE_ATTEMPT_COUNT; attempt++) {
-    const previousMutationCount = mutationCount;
-    await session.server.ping();
-    await waitForDuration(IDLE_DURATION_MS);
+  await waitUntilUnchanged(async () => {
     await document.fonts.ready;
     await Promise.allSettled([...document.images].map((image) => image.decode()));
-    if (mutationCount === previousMutationCount) break;
-  }
+    return mutationCount;
+  }, MAX_MUTATION_ATTEMPT_COUNT);
   observer.disconnect();
 }
 

@@ -12,7 +12,7 @@ import {
 import type { FakePlatform } from '../../fakes/platform';
 import type { PhoneState, StoreAccount } from '../protocol';
 import { PortFaults } from './portFaults';
-import { addHostVolume, addSampleVolumes, SECOND_DRIVE_NAME, type PreviewVolume } from './volumes';
+import { addHostVolume, addSampleVolumes, type PreviewVolume } from './volumes';
 
 const LEGACY_APP_VERSION = '1.4';
 
@@ -29,6 +29,7 @@ export class FakePhone {
   readonly volumes: PreviewVolume[];
   readonly faults = new PortFaults();
   readonly stateChanges = createEmitter();
+  callCount = 0;
   /** Runs on Node while a scenario is arranged, until a page launches the app. */
   nodeApplication: Application | null = null;
 
@@ -43,7 +44,6 @@ export class FakePhone {
       ...(destinationDirectory === undefined ? [] : [addHostVolume(drive, destinationDirectory)]),
       ...addSampleVolumes(drive, options.volumesDirectory),
     ];
-    this.getVolume(SECOND_DRIVE_NAME).volume.eject();
 
     const emitStateChange = () => {
       this.stateChanges.emit();
@@ -89,7 +89,10 @@ export class FakePhone {
     return this.enqueueProcessChange(async () => {
       await this.killRunningProcess();
       const appProcess = new AppProcess(this.fakes);
-      appProcess.interceptor = this.faults.intercept;
+      appProcess.interceptor = (call, proceed) => {
+        this.callCount += 1;
+        return this.faults.intercept(call, proceed);
+      };
       this.process = { appProcess, onEnd };
       return appProcess;
     });

@@ -60,8 +60,8 @@ export class PageConnection implements SessionServer {
     return this.registry.deletePhone(this.getEntry());
   }
 
-  ping(): void {
-    // The answer is the result.
+  async getCallCount(): Promise<number> {
+    return (await this.getEntry().phone).callCount;
   }
 
   /** Closing or reloading the phone's page is a process death. */

@@ -8,7 +8,7 @@ const GB = 1e9;
 const BACKUP_DIRECTORY_NAME = 'Photo Backup';
 
 export const FIRST_DRIVE_NAME = 'Travel SSD';
-export const SECOND_DRIVE_NAME = 'Family Archive';
+const SECOND_DRIVE_NAME = 'Family Archive';
 
 const SAMPLE_VOLUMES: { name: string; locationKind: LocationKind; totalGb: number; freeGb: number }[] = [
   { name: FIRST_DRIVE_NAME, locationKind: 'external', totalGb: 1000, freeGb: 648 },
@@ -25,15 +25,20 @@ export interface PreviewVolume {
   isSample: boolean;
 }
 
+/** Names identify volumes, so a sample volume gives way to an existing one of its name. */
 export function addSampleVolumes(drive: FakeDrive, parentDirectory: string): PreviewVolume[] {
-  return SAMPLE_VOLUMES.map(({ name, locationKind, totalGb, freeGb }) => {
-    const directory = path.join(parentDirectory, name);
-    mkdirSync(path.join(directory, BACKUP_DIRECTORY_NAME), { recursive: true });
-    const volume = drive.addVolume({ directory, name, uuid: name, locationKind });
-    volume.totalByteCount = totalGb * GB;
-    volume.freeByteCount = freeGb * GB;
-    return { volume, relativePath: BACKUP_DIRECTORY_NAME, isSample: true };
-  });
+  const existingNames = drive.volumes.map(({ name }) => name);
+  return SAMPLE_VOLUMES.filter(({ name }) => !existingNames.includes(name)).map(
+    ({ name, locationKind, totalGb, freeGb }) => {
+      const directory = path.join(parentDirectory, name);
+      mkdirSync(path.join(directory, BACKUP_DIRECTORY_NAME), { recursive: true });
+      const volume = drive.addVolume({ directory, name, uuid: name, locationKind });
+      volume.totalByteCount = totalGb * GB;
+      volume.freeByteCount = freeGb * GB;
+      if (name === SECOND_DRIVE_NAME) volume.eject();
+      return { volume, relativePath: BACKUP_DIRECTORY_NAME, isSample: true };
+    },
+  );
 }
 
 export function addHostVolume(drive: FakeDrive, directory: string): PreviewVolume {
