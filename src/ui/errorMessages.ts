@@ -25,6 +25,8 @@ export function getErrorMessage(code: ErrorCode, capabilities: Capabilities): st
     fileDamaged:
       "The copy on the drive is missing or damaged, and the original isn't on this phone to repair it.",
     fileChanged: "This file has changed on the drive since it was backed up, so it wasn't deleted.",
+    selectionChanged:
+      'These copies changed while you were deciding, so nothing was deleted. Review them and try again.',
     cloudLocation: 'That folder is in cloud storage. Choose one on your drive.',
     libraryLocation: "That folder holds this phone's own photos. Choose a folder on your drive.",
     otherInstallation:
