@@ -17,7 +17,7 @@ const SCREENS_PER_SHEET: Record<ScreenSizeName, number> = { phone: 5, small: 5, 
 const README_REQUESTS: CaptureRequest[] = [
   { scenarioName: 'onboarding-steps', sizeName: 'phone', themes: ['light'] },
   { scenarioName: 'home-pending', sizeName: 'phone', themes: ['light'] },
-  { scenarioName: 'progress-copying', sizeName: 'phone', themes: ['dark'] },
+  { scenarioName: 'readme-copying', sizeName: 'phone', themes: ['dark'] },
   { scenarioName: 'albums-list', sizeName: 'phone', themes: ['light'] },
   { scenarioName: 'album-grid', sizeName: 'phone', themes: ['dark'] },
 ];

@@ -111,3 +111,8 @@ div:has(> input[role='switch']) {
     margin-inline-start: -29px !important;
   }
 }
+
+/* A phone shows a caret and its keyboard, and no focus ring. */
+input:not([role='switch']):focus {
+  outline: none;
+}

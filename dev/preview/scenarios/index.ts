@@ -5,6 +5,7 @@ import { flaggedScenarios } from './flagged';
 import { homeScenarios } from './home';
 import { onboardingScenarios } from './onboarding';
 import { paywallScenarios } from './paywall';
+import { readmeScenarios } from './readme';
 import { settingsScenarios } from './settings';
 import { syncProgressScenarios } from './syncProgress';
 import { syncReportScenarios } from './syncReport';
@@ -21,6 +22,7 @@ export const SCENARIOS: Scenario[] = [
   ...settingsScenarios,
   ...paywallScenarios,
   ...systemDialogScenarios,
+  ...readmeScenarios,
 ];
 
 export function getScenario(name: string): Scenario {
