@@ -55,7 +55,7 @@ module.exports = {
     forbid(
       'no-react-below-queries',
       { path: `^src/(application|${LOGIC}|database|ports)/` },
-      { path: 'node_modules/(@types/react|@tanstack/react|@xstate/react|@react-|react)' },
+      { path: 'node_modules/(@types/react|@tanstack/react|@react-|react)' },
     ),
     forbid('shared-code-imports-no-screen', { path: '^src/(queries|ui)/' }, { path: '^src/screens/' }),
     forbid(
