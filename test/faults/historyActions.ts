@@ -55,7 +55,7 @@ export const actionArbitrary: fc.Arbitrary<Action> = fc.oneof(
     2,
     fc.record({
       type: fc.constant('setPermission'),
-      permission: fc.constantFrom('full', 'full', 'full', 'limited', 'limited', 'denied'),
+      permission: fc.constantFrom('full', 'full', 'limited', 'limited', 'denied'),
     }),
   ),
   withWeight(

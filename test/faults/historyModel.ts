@@ -1,5 +1,7 @@
+import type { AlbumData } from '../../dev/fakes/library/libraryData';
 import type { FakePlatform } from '../../dev/fakes/platform';
-import { createLivePhoto, createPhoto } from '../support/assets';
+import { ALL_PHOTOS_ID, ALL_PHOTOS_TITLE } from '../../src/library/allPhotos';
+import { createLivePhoto, createPhoto, getAssetIds } from '../support/assets';
 import { createTestApp, type TestApp } from '../support/testApp';
 import type { TestDrive } from '../support/testPhone';
 import { isPartialFile, isReplacedFile, listContents } from './driveInspection';
@@ -74,7 +76,7 @@ export async function applyChange(history: History, action: Action): Promise<voi
       photoLibrary.renameAlbum(albumId, action.title);
       return;
     case 'setPermission':
-      if (action.permission === 'limited') photoLibrary.limitAccess(assets.slice(0, 1).map(({ id }) => id));
+      if (action.permission === 'limited') photoLibrary.limitAccess(getAssetIds(assets.slice(0, 1)));
       else photoLibrary.setPermission(action.permission);
       return;
     case 'changeAllIds':
@@ -92,10 +94,16 @@ export async function applyChange(history: History, action: Action): Promise<voi
   }
 }
 
+/** Every album, including All Photos. All of them are selected. */
+export function listAlbums({ app }: History): AlbumData[] {
+  const { albums, assets } = app.fakes.photoLibrary.getData();
+  return [{ id: ALL_PHOTOS_ID, title: ALL_PHOTOS_TITLE, assetIds: getAssetIds(assets) }, ...albums];
+}
+
 /** How many copies of each content the albums need, by content. */
-export function countRequiredCopies({ app }: History): Map<string, number> {
-  const { photoLibrary } = app.fakes;
-  const assetIds = photoLibrary.getData().albums.flatMap((album) => album.assetIds);
+export function countRequiredCopies(history: History): Map<string, number> {
+  const { photoLibrary } = history.app.fakes;
+  const assetIds = listAlbums(history).flatMap((album) => album.assetIds);
   return countOccurrences(assetIds.flatMap((assetId) => listContents(photoLibrary.getAsset(assetId))));
 }
 
