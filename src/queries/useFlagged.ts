@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { FlaggedGroup, FlaggedItem, FlaggedSelection } from '../library/types';
+import type { ConfirmedCounts } from '../sync/types';
 import { useApplication } from './ApplicationProvider';
 
 const PAGE_SIZE = 50;
@@ -7,7 +8,7 @@ const PAGE_SIZE = 50;
 export interface DeletionRequest {
   selection: FlaggedSelection;
   /** What the confirmation told the user. Nothing is deleted if the selection no longer matches. */
-  confirmedCounts: Pick<FlaggedGroup, 'itemCount' | 'offPhoneItemCount'>;
+  confirmedCounts: ConfirmedCounts;
 }
 
 /** Undefined while loading. */

@@ -36,6 +36,8 @@ test('8: with automatic cleanup, the file of a photo that left its album is dele
 
   expect(await screen.findByText('1 copy deleted from the drive')).toBeOnTheScreen();
   expect(app.files.listFiles()).toEqual(['Trip/IMG_1.HEIC']);
+  const statusQuery = 'SELECT status FROM exported_items WHERE asset_id = ?';
+  expect(await app.fakes.sqlDriver.executeSql(statusQuery, ['IMG_2'])).toEqual([{ status: 'deleted' }]);
 });
 
 test('9: after the trial, Sync All opens the Paywall and albums stay browsable', async () => {

@@ -70,6 +70,16 @@ test('a hidden sync continues and ends with a toast', async () => {
   expect(app.files.listFiles()).toHaveLength(10);
 });
 
+test('the end of the trial does not stop a sync in progress', async () => {
+  const { app, release } = await startHeldSync();
+  app.fakes.device.advanceClockByDays(8);
+  app.fakes.device.enterForeground();
+
+  release();
+
+  expect(await screen.findByRole('heading', { name: '10 items backed up' })).toBeOnTheScreen();
+});
+
 test('an unplug shows a toast, and plugging in again is acknowledged', async () => {
   const { app, release } = await startHeldSync();
 

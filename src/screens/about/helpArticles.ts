@@ -18,7 +18,7 @@ function getDriveSections(capabilities: Capabilities): HelpSection[] {
     {
       title: 'Connecting',
       paragraphs: [
-        'A USB-C drive or SSD plugs straight into a phone with a USB-C port. A phone with the older port needs a powered adapter, and so do most hard disks.',
+        'A USB-C drive or SSD plugs straight into a phone with a USB-C port. A phone with the older port needs a powered adapter, and so do many hard disks.',
         "If your phone's Files app can open the drive and save to it, this app can use it.",
       ],
     },

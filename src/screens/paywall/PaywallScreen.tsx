@@ -85,7 +85,7 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>) {
             icon={WifiOff}
             tone="warning"
             title="Already have Pro?"
-            message="The store hasn't confirmed it for 7 days. Connect to the internet and tap Restore."
+            message="The store hasn't confirmed it in the last 7 days. Connect to the internet and tap Restore."
           />
         )}
         {products.isError && <StoreErrorCard />}

@@ -35,6 +35,6 @@ export function getPurchaseNotice(
   if (data !== 'pending') return null;
   return {
     tone: 'accent',
-    message: 'Your purchase is waiting for approval. Pro unlocks as soon as the store confirms it.',
+    message: "Your purchase is waiting for approval. Pro unlocks as soon as it's confirmed.",
   };
 }

@@ -43,7 +43,7 @@ export function BackupSection({ settings, isLocked }: { settings: Settings; isLo
     <ListSection title="Backup">
       <SwitchRow
         title="Auto-sync"
-        subtitle={isLocked ? "Needs Pro, and won't run without it" : 'When you open the app, at most hourly'}
+        subtitle={isLocked ? 'Runs only with Pro' : 'When you open the app, at most hourly'}
         isOn={settings.isAutoSyncEnabled}
         onChange={changeAutoSync}
       />

@@ -6,10 +6,16 @@ import { getRunHeadline, RUN_KIND_NAMES } from '../sync-report/describeRun';
 function showRunToast(run: SyncRun): void {
   const { title, tone } = getRunHeadline(run);
   const kindName = RUN_KIND_NAMES[run.kind];
-  if (tone === 'success') showToast({ tone, title: `${kindName} complete` });
-  else if (run.state === 'completed' && tone === 'warning')
+  if (run.state !== 'completed') {
+    showToast({
+      tone,
+      title: run.interruptionReason === 'driveDisconnected' ? title : `${kindName} interrupted`,
+    });
+  } else if (tone === 'warning') {
     showToast({ tone, title: `${kindName} needs attention` });
-  else showToast({ tone, title });
+  } else {
+    showToast({ tone, title: tone === 'success' ? `${kindName} complete` : title });
+  }
 }
 
 /** Reports the end of a run on whichever screen is open. */

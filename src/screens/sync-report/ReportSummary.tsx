@@ -21,8 +21,10 @@ function formatOutcome(run: SyncRun, capabilities: Capabilities): string {
     return `Checked ${formatQuantity(run.copiedCount + run.skippedCount + run.failedCount, 'item')} in ${duration}.`;
   }
   if (run.copiedCount > 0) return `Copied ${formatBytes(run.copiedByteCount)} in ${duration}.`;
-  if (run.skippedCount === 0) return 'Nothing was copied.';
-  return `${formatQuantity(run.skippedCount, 'item was', 'items were')} already backed up.`;
+  if (getRunHeadline(run).tone !== 'success') return 'Nothing was copied.';
+  // Photos outside the run's albums may still be missing from the drive, so the sentence names its scope.
+  const scope = run.albumId === null ? 'the selected albums' : 'this album';
+  return `The drive is up to date with ${scope}.`;
 }
 
 function getStats(run: SyncRun): Stat[] {
