@@ -1,8 +1,19 @@
 import { useMutation } from '@tanstack/react-query';
+import { useCallback, useEffect, useRef } from 'react';
 import type { Destination, DestinationCandidate } from '../destination/types';
+import type { Confirmation } from '../ports/dialogs';
 import { getErrorCode, type ErrorCode } from '../ports/errors';
 import { useApplication } from './ApplicationProvider';
 import { useDialogs } from './useDevice';
+
+const PHONE_STORAGE_CONFIRMATION: Confirmation = {
+  title: 'Use a folder on this phone?',
+  message:
+    'This folder seems to be on your phone, not on a drive. A backup there frees no space, and if you lose the phone you lose the backup too.',
+  confirmLabel: 'Use it anyway',
+  cancelLabel: 'Cancel',
+  isDestructive: false,
+};
 
 type ChoiceOutcome =
   | { step: 'cancelled' }
@@ -24,26 +35,36 @@ export function useDestinationChoice(onChosen: () => void): DestinationChoice {
   const application = useApplication();
   const dialogs = useDialogs();
 
+  // A picked directory keeps its access grant until released, and on Android a grant hides the
+  // directory's photos from the library.
+  const undecidedCandidateRef = useRef<DestinationCandidate | null>(null);
+  const releaseUndecidedCandidate = useCallback(async () => {
+    const candidate = undecidedCandidateRef.current;
+    undecidedCandidateRef.current = null;
+    if (candidate !== null) await application.releaseCandidate(candidate);
+  }, [application]);
+  useEffect(() => () => void releaseUndecidedCandidate(), [releaseUndecidedCandidate]);
+
   async function confirmCandidate(candidate: Pick<DestinationCandidate, 'bookmark'>): Promise<ChoiceOutcome> {
-    await application.confirmDestination(candidate);
+    undecidedCandidateRef.current = null;
+    try {
+      await application.confirmDestination(candidate);
+    } catch (error) {
+      await application.releaseCandidate(candidate);
+      throw error;
+    }
     return { step: 'chosen' };
   }
 
-  function confirmPhoneStorage(): Promise<boolean> {
-    return dialogs.showConfirmation({
-      title: 'Use a folder on this phone?',
-      message:
-        'This folder seems to be on your phone, not on a drive. A backup there frees no space, and if you lose the phone you lose the backup too.',
-      confirmLabel: 'Use it anyway',
-      cancelLabel: 'Cancel',
-      isDestructive: false,
-    });
-  }
-
   async function pickCandidate(): Promise<ChoiceOutcome> {
+    await releaseUndecidedCandidate();
     const candidate = await application.pickDestination();
     if (candidate === null) return { step: 'cancelled' };
-    if (candidate.isPhoneStorage && !(await confirmPhoneStorage())) return { step: 'cancelled' };
+    undecidedCandidateRef.current = candidate;
+    if (candidate.isPhoneStorage && !(await dialogs.showConfirmation(PHONE_STORAGE_CONFIRMATION))) {
+      await releaseUndecidedCandidate();
+      return { step: 'cancelled' };
+    }
     if (candidate.hasOtherInstallationBackup) return { step: 'existingBackup', candidate };
     return confirmCandidate(candidate);
   }

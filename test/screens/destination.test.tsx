@@ -79,6 +79,32 @@ describe('the first destination', () => {
     expect(app.fakes.dialogs.confirmations).toMatchObject([{ title: 'Use a folder on this phone?' }]);
     expect(app.files.listAllFiles()).toEqual([]);
   });
+
+  test.each<[string, (app: TestApp) => void]>([
+    [
+      'is declined',
+      (app) => {
+        app.volume.locationKind = 'internal';
+        app.fakes.dialogs.answer = 'cancel';
+      },
+    ],
+    [
+      'fails the write test',
+      (app) => {
+        app.volume.isReadOnly = true;
+      },
+    ],
+  ])('releases the bookmark of a folder that %s', async (_outcome, arrange) => {
+    const app = await createAppWithoutDestination();
+    const releaseBookmark = jest.spyOn(app.fakes.drive, 'releaseBookmark');
+    arrange(app);
+    await renderApp(app);
+
+    await chooseFirstDestination();
+    await screen.findByText(/^(No folder was chosen|This folder can't be written to)/);
+
+    expect(releaseBookmark).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe("another installation's backup", () => {
@@ -98,6 +124,20 @@ describe("another installation's backup", () => {
     await screen.findByText('A backup is already here');
 
     expect(app.files.readFile('.photo-backup/destination.json')).toBe(marker);
+  });
+
+  test('has its bookmark released when the user chooses another folder', async () => {
+    const app = await createReinstalledApp();
+    const releaseBookmark = jest.spyOn(app.fakes.drive, 'releaseBookmark');
+    await renderApp(app);
+    await chooseFirstDestination();
+    await screen.findByText('A backup is already here');
+    app.fakes.drive.pickerAnswer = null;
+
+    await pressButton('Choose another folder');
+    await screen.findByText(/^No folder was chosen/);
+
+    expect(releaseBookmark).toHaveBeenCalledTimes(1);
   });
 
   test('can be continued', async () => {

@@ -11,6 +11,7 @@ import { Banner } from '../../ui/Banner';
 import type { Action } from '../../ui/Button';
 import { formatDrivePath } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
+import { getLibraryExclusions } from '../../ui/libraryExclusions';
 import { ListRow } from '../../ui/ListRow';
 import { ListSection } from '../../ui/ListSection';
 import { PermissionBanner } from '../../ui/PermissionNotice';
@@ -24,12 +25,12 @@ const MAX_LARGE_TITLE_LENGTH = 24;
 
 function ExportPath({ album }: { album: AlbumSummary }) {
   const destination = useActiveDestination();
-  const { hasHiddenAlbum } = useCapabilities();
+  const exclusions = getLibraryExclusions(useCapabilities());
   const isAllPhotos = album.id === ALL_PHOTOS_ID;
   const relativePath = isAllPhotos ? `${album.directoryName}/YYYY/MM/` : `${album.directoryName}/`;
-  const exclusions = "Hidden and Shared Albums aren't included.";
+
   return (
-    <ListSection footnote={isAllPhotos && hasHiddenAlbum ? exclusions : undefined}>
+    <ListSection footnote={isAllPhotos ? exclusions : undefined}>
       <ListRow
         title="Export path"
         titleVariant="caption"

@@ -3,6 +3,7 @@ import type { AlbumSummary } from '../../library/types';
 import { useRootNavigation } from '../../navigation/routes';
 import { useAlbums } from '../../queries/useAlbums';
 import { BackedUpCount } from '../../ui/BackedUpCount';
+import { formatQuantity } from '../../ui/format';
 import { Text } from '../../ui/Text';
 import { PRESSED_OPACITY, radii, spacing } from '../../ui/theme';
 import { Thumbnail } from '../../ui/Thumbnail';
@@ -25,13 +26,19 @@ function AlbumCover({ album }: { album: AlbumSummary }) {
         <Text variant="bodyStrong" numberOfLines={1}>
           {album.title}
         </Text>
-        <BackedUpCount counts={album} variant="caption" />
+        {album.isEnabled ? (
+          <BackedUpCount counts={album} variant="caption" />
+        ) : (
+          <Text variant="caption" color="secondaryText">
+            {formatQuantity(album.itemCount, 'item')}
+          </Text>
+        )}
       </View>
     </Pressable>
   );
 }
 
-/** The first albums with their status, selected ones first. Only the wide layout has room for it. */
+/** The first albums, led by the selected ones with their status. Only the wide layout has room for it. */
 export function AlbumShelf() {
   const albums = useAlbums()?.filter(({ itemCount }) => itemCount > 0) ?? [];
   if (albums.length === 0) return null;

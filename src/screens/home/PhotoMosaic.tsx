@@ -10,7 +10,7 @@ const GAP = 2;
 
 export function useMosaicHeight(): number {
   const { isWide, isCompact } = useLayout();
-  if (isWide) return 300;
+  if (isWide) return 256;
   return isCompact ? 120 : 164;
 }
 

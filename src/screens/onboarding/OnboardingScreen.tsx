@@ -18,10 +18,10 @@ const STEPS: Step[] = [
   {
     icon: Usb,
     title: 'Connect a drive',
-    description: 'A USB-C drive or SSD. Phones with an older port need a powered adapter.',
+    description: 'A USB-C drive or SSD. Older phones need a powered adapter.',
   },
   { icon: Folder, title: 'Choose a folder', description: 'Each album becomes an ordinary folder.' },
-  { icon: RefreshCw, title: 'Sync', description: "Everything first, then only what's new." },
+  { icon: RefreshCw, title: 'Sync', description: "All of it, then only what's new." },
 ];
 
 function getTrialNotice(entitlement: Entitlement): string {
