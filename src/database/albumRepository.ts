@@ -49,19 +49,43 @@ export function replaceAlbums(database: Database, albums: Album[]): Promise<void
 }
 
 /** Ignores ids that are not in `assets`. */
-export function replaceAlbumAssets(database: Database, albumId: string, assetIds: string[]): Promise<void> {
+export async function replaceAlbumAssets(
+  database: Database,
+  albumId: string,
+  assetIds: string[],
+): Promise<void> {
   const parameters = [albumId, JSON.stringify(assetIds)];
-  return database.runTransaction(async (transaction) => {
+  const isUnchanged = await selectValue(
+    database,
+    SqlBooleanSchema,
+    `SELECT EXISTS (SELECT 1 FROM scanned_albums WHERE album_id = ?1 AND asset_ids_json = ?2)
+       AND (SELECT count(*) FROM album_assets WHERE album_id = ?1) = ?3 AS value`,
+    [...parameters, assetIds.length],
+  );
+  if (isUnchanged) return;
+
+  await database.runTransaction(async (transaction) => {
     await transaction.executeSql(
       'DELETE FROM album_assets WHERE album_id = ?1 AND asset_id NOT IN (SELECT value FROM json_each(?2))',
       parameters,
     );
     await transaction.executeSql(
-      `INSERT OR IGNORE INTO album_assets (album_id, asset_id, creation_date)
-       SELECT ?1, assets.id, assets.creation_date FROM json_each(?2) CROSS JOIN assets ON assets.id = value`,
+      `INSERT OR IGNORE INTO album_assets (album_id, asset_id, creation_date, estimated_byte_size)
+       SELECT ?1, assets.id, creation_date, estimated_byte_size FROM json_each(?2) CROSS JOIN assets ON assets.id = value`,
       parameters,
     );
+    await transaction.executeSql('INSERT OR REPLACE INTO scanned_albums VALUES (?1, ?2)', parameters);
   });
+}
+
+/** Only makes later queries faster: see the unsettled_items view. */
+export async function settleBackedUpItems(executor: SqlExecutor): Promise<void> {
+  await executor.executeSql(
+    `UPDATE album_assets SET is_settled = 1 WHERE (album_id, asset_id) IN (
+       SELECT album_id, asset_id FROM unsettled_items
+       WHERE album_id IN (SELECT album_id FROM active_album_directories) AND item_id NOTNULL
+         AND status = 'backedUp' AND NOT has_new_source_version)`,
+  );
 }
 
 export function listNewestAssetIds(executor: SqlExecutor, albumId: string, limit: number): Promise<string[]> {

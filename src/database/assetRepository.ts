@@ -1,12 +1,6 @@
 import * as v from 'valibot';
 import type { MediaType } from '../ports/photoLibrary';
-import {
-  createJsonColumnSchema,
-  selectValue,
-  SqlBooleanSchema,
-  type Database,
-  type SqlExecutor,
-} from './database';
+import { selectValue, SqlBooleanSchema, type Database, type SqlExecutor } from './database';
 
 export interface AssetRow {
   id: string;
@@ -20,68 +14,57 @@ export interface AssetRow {
   hasMutableResources: boolean;
 }
 
-export type AssetVersion = [id: string, sourceVersion: string];
-
-export async function clearScannedAssets(executor: SqlExecutor): Promise<void> {
-  await executor.executeSql('DELETE FROM scanned_assets');
+/** One page of a scan, as the photo library listed it. */
+export interface ScannedPage {
+  pageIndex: number;
+  assetsJson: string;
 }
 
-/** Records one page of a scan, and returns the ids of its assets that are new or changed. */
-export async function addScannedAssets(
-  executor: SqlExecutor,
-  versions: AssetVersion[],
-): Promise<Set<string>> {
-  await executor.executeSql('INSERT INTO scanned_assets SELECT value ->> 0, value ->> 1 FROM json_each(?)', [
-    JSON.stringify(versions),
-  ]);
-  const changedIds = await selectValue(
+/** New photos are listed last, so most pages are as they were and cost no work per asset. */
+export function isPageUnchanged(executor: SqlExecutor, page: ScannedPage): Promise<boolean> {
+  return selectValue(
     executor,
-    createJsonColumnSchema(v.array(v.string())),
-    `SELECT json_group_array(scanned.id) AS value
-     FROM scanned_assets scanned LEFT JOIN assets ON assets.id = scanned.id
-     WHERE scanned.rowid > (SELECT max(rowid) FROM scanned_assets) - ?
-       AND assets.source_version IS NOT scanned.source_version`,
-    [versions.length],
+    SqlBooleanSchema,
+    'SELECT EXISTS (SELECT 1 FROM scanned_pages WHERE page_index = ? AND assets_json = ?) AS value',
+    [page.pageIndex, page.assetsJson],
   );
-  return new Set(changedIds);
 }
 
-export async function deleteUnscannedAssets(executor: SqlExecutor): Promise<void> {
-  // Every scanned asset is stored, so equal counts mean that none was removed.
-  const removedCount = await selectValue(
-    executor,
-    v.number(),
-    'SELECT (SELECT count(*) FROM assets) - (SELECT count(*) FROM scanned_assets) AS value',
-  );
-  if (removedCount === 0) return;
-  await executor.executeSql('DELETE FROM assets WHERE id NOT IN (SELECT id FROM scanned_assets)');
-}
-
-/** Also adds the assets to All Photos. */
-export function saveAssets(database: Database, assets: AssetRow[]): Promise<void> {
-  const assetIdsJson = JSON.stringify(assets.map((asset) => asset.id));
+export function savePage(database: Database, page: ScannedPage, assets: AssetRow[]): Promise<void> {
   return database.runTransaction(async (transaction) => {
     await transaction.executeSql(
       `INSERT INTO assets
        SELECT value ->> 'id', value ->> 'sourceVersion', value ->> 'mediaType', value ->> 'creationDate',
          value ->> 'durationMs', value ->> 'estimatedByteSize', value ->> 'isByteSizeExact',
          value ->> 'hasMutableResources'
-       FROM json_each(?) WHERE true
+       FROM json_each(?)
+       WHERE NOT EXISTS (
+         SELECT 1 FROM assets WHERE assets.id = value ->> 'id' AND source_version = value ->> 'sourceVersion')
        ON CONFLICT DO UPDATE SET source_version = excluded.source_version, media_type = excluded.media_type,
          creation_date = excluded.creation_date, duration_ms = excluded.duration_ms,
          estimated_byte_size = excluded.estimated_byte_size, is_byte_size_exact = excluded.is_byte_size_exact,
          has_mutable_resources = excluded.has_mutable_resources`,
       [JSON.stringify(assets)],
     );
+    await transaction.executeSql('INSERT OR REPLACE INTO scanned_pages VALUES (?, ?)', [
+      page.pageIndex,
+      page.assetsJson,
+    ]);
+  });
+}
+
+/** Call it after the last page of a scan. */
+export function deleteUnscannedAssets(
+  database: Database,
+  scan: { pageCount: number; assetCount: number },
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    await transaction.executeSql('DELETE FROM scanned_pages WHERE page_index >= ?', [scan.pageCount]);
+    // Every scanned asset is stored, so equal counts mean that none was removed.
+    const storedCount = await selectValue(transaction, v.number(), 'SELECT count(*) AS value FROM assets');
+    if (storedCount === scan.assetCount) return;
     await transaction.executeSql(
-      `UPDATE album_assets SET creation_date = (SELECT creation_date FROM assets WHERE id = asset_id)
-       WHERE asset_id IN (SELECT value FROM json_each(?))`,
-      [assetIdsJson],
-    );
-    await transaction.executeSql(
-      `INSERT OR IGNORE INTO album_assets (album_id, asset_id, creation_date)
-       SELECT 'ALL', assets.id, assets.creation_date FROM json_each(?) CROSS JOIN assets ON assets.id = value`,
-      [assetIdsJson],
+      `DELETE FROM assets WHERE id NOT IN (SELECT value ->> 'id' FROM scanned_pages, json_each(assets_json))`,
     );
   });
 }

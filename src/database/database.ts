@@ -3,8 +3,9 @@ import { AppError } from '../ports/errors';
 import type { SqlDriver, SqlValue } from '../ports/sqlDriver';
 import { createTaskQueue } from '../ports/taskQueue';
 
-// In the repositories' SQL, CROSS JOIN fixes the join order and a unary + keeps a column's index
-// out of the plan (https://www.sqlite.org/optoverview.html). Neither changes a result.
+// The SQL uses three hints that never change a result (https://www.sqlite.org/optoverview.html):
+// CROSS JOIN fixes the join order, a unary + keeps a column's index out of the plan, and
+// EXCEPT with ORDER BY 1 LIMIT -1 merges two indexes instead of searching one for each row.
 
 export type SqlParameter = SqlValue | boolean;
 

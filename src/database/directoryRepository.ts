@@ -92,7 +92,9 @@ export function listLinkableSubdirectories(
     `SELECT subdirectory AS value FROM directories
      WHERE album_directory_id = ?1 AND (may_have_untracked_files OR id IN (
        SELECT directory_id FROM exported_items CROSS JOIN stored_files ON item_id = exported_items.id
-       WHERE album_directory_id = ?1 AND NOT EXISTS (SELECT 1 FROM assets WHERE assets.id = asset_id)))`,
+       WHERE album_directory_id = ?1 AND asset_id IN (
+         SELECT asset_id FROM exported_items WHERE album_directory_id = ?1
+         EXCEPT SELECT id FROM assets ORDER BY 1 LIMIT -1)))`,
     [albumDirectoryId],
   );
 }

@@ -3,53 +3,57 @@ import { createJsonColumnSchema, selectRow, selectValue, type Database, type Sql
 
 const ItemIdsSchema = createJsonColumnSchema(v.array(v.number()));
 
-const IS_IN_ALBUM = `EXISTS (
-  SELECT 1 FROM album_directories CROSS JOIN album_assets USING (album_id)
-  WHERE album_directories.id = exported_items.album_directory_id AND album_assets.asset_id = exported_items.asset_id)`;
-
 /**
  * Flags the items that left their album, and deletes the rows of those that have no file. The
  * copies of a deleted album require review, also when another album has adopted its directory.
  */
-export function flagItemsOutsideAlbums(database: Database, albumDirectoryIds: number[]): Promise<void> {
-  const idsJson = JSON.stringify(albumDirectoryIds);
+export function flagItemsOutsideAlbum(
+  database: Database,
+  directory: { id: number; albumId: string },
+): Promise<void> {
   return database.runTransaction(async (transaction) => {
     const removedIds = await selectValue(
       transaction,
       ItemIdsSchema,
       `SELECT json_group_array(id) AS value FROM exported_items
-       WHERE album_directory_id IN (SELECT value FROM json_each(?)) AND NOT ${IS_IN_ALBUM}
-         AND status NOT IN ('flagged', 'retained', 'deleted')`,
-      [idsJson],
+       WHERE album_directory_id = ?1 AND status NOT IN ('flagged', 'retained', 'deleted') AND asset_id IN (
+         SELECT asset_id FROM exported_items WHERE album_directory_id = ?1
+         EXCEPT SELECT asset_id FROM album_assets WHERE album_id = ?2 ORDER BY 1 LIMIT -1)`,
+      [directory.id, directory.albumId],
     );
-    await transaction.executeSql(
-      `DELETE FROM exported_items WHERE id IN (SELECT value FROM json_each(?))
-         AND NOT EXISTS (SELECT 1 FROM exported_files WHERE item_id = exported_items.id AND state <> 'reserved')`,
-      [JSON.stringify(removedIds)],
-    );
-    await transaction.executeSql(
-      `UPDATE exported_items SET status = iif(is_retained, 'retained', 'flagged'), error_code = NULL
-       WHERE id IN (SELECT value FROM json_each(?))`,
-      [JSON.stringify(removedIds)],
-    );
+    if (removedIds.length > 0) await flagItems(transaction, removedIds);
     await transaction.executeSql(
       `UPDATE exported_items SET requires_review = 1
-       WHERE status = 'flagged' AND NOT requires_review AND album_directory_id IN (
+       WHERE status = 'flagged' AND NOT requires_review AND album_directory_id = (
          SELECT album_directories.id FROM album_directories JOIN albums ON albums.id = album_id
-         WHERE album_directories.id IN (SELECT value FROM json_each(?)) AND (is_adopted OR NOT is_present))`,
-      [idsJson],
+         WHERE album_directories.id = ? AND (is_adopted OR NOT is_present))`,
+      [directory.id],
     );
-    await transaction.executeSql(
-      'UPDATE album_directories SET is_adopted = 0 WHERE is_adopted AND id IN (SELECT value FROM json_each(?))',
-      [idsJson],
-    );
+    await transaction.executeSql('UPDATE album_directories SET is_adopted = 0 WHERE id = ? AND is_adopted', [
+      directory.id,
+    ]);
   });
+}
+
+async function flagItems(transaction: SqlExecutor, itemIds: number[]): Promise<void> {
+  await transaction.executeSql(
+    `DELETE FROM exported_items WHERE id IN (SELECT value FROM json_each(?))
+       AND NOT EXISTS (SELECT 1 FROM exported_files WHERE item_id = exported_items.id AND state <> 'reserved')`,
+    [JSON.stringify(itemIds)],
+  );
+  await transaction.executeSql(
+    `UPDATE exported_items SET status = iif(is_retained, 'retained', 'flagged'), error_code = NULL
+     WHERE id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(itemIds)],
+  );
 }
 
 /** On every destination. The next sync checks their files before they count as backed up again. */
 export async function unflagReturnedItems(executor: SqlExecutor): Promise<void> {
   await executor.executeSql(
-    `UPDATE exported_items SET status = 'pending', error_code = NULL WHERE status = 'flagged' AND ${IS_IN_ALBUM}`,
+    `UPDATE exported_items SET status = 'pending', error_code = NULL WHERE status = 'flagged' AND EXISTS (
+       SELECT 1 FROM album_directories CROSS JOIN album_assets USING (album_id)
+       WHERE album_directories.id = album_directory_id AND album_assets.asset_id = exported_items.asset_id)`,
   );
 }
 

@@ -3,7 +3,7 @@ import { AppError } from '../ports/errors';
 import type { SqlDriver } from '../ports/sqlDriver';
 import { createDatabase, selectValue, type Database } from './database';
 import { MIGRATIONS } from './migrations';
-import { TEMPORARY_SCHEMA } from './temporarySchema';
+import { VIEWS } from './views';
 
 export async function openDatabase(sqlDriver: SqlDriver): Promise<Database> {
   const database = createDatabase(sqlDriver);
@@ -11,10 +11,12 @@ export async function openDatabase(sqlDriver: SqlDriver): Promise<Database> {
   // A power loss can undo the last commits. The next sync links the files that they recorded.
   await database.executeSql('PRAGMA synchronous = NORMAL');
   await database.executeSql('PRAGMA foreign_keys = ON');
+  // In KiB. The default of 2 MB is too small for the indexes of a large library.
+  await database.executeSql('PRAGMA cache_size = -32000');
   // Android has no directory for SQLite's temporary files.
   await database.executeSql('PRAGMA temp_store = MEMORY');
   await applyMigrations(database);
-  for (const statement of TEMPORARY_SCHEMA) await database.executeSql(statement);
+  for (const statement of VIEWS) await database.executeSql(statement);
   return database;
 }
 

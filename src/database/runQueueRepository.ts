@@ -49,7 +49,7 @@ export async function enqueueChangedItems(
     `${INSERT_QUEUE_ITEMS}
      SELECT ?, ?, asset_id, iif(status IN ('failed', 'cloudOnly'), 'retry', 'export'),
        iif(status = 'backedUp', 0, estimated_byte_size)
-     FROM album_items WHERE album_id = ? AND (has_new_source_version OR status <> 'backedUp')
+     FROM unsettled_items WHERE album_id = ? AND (has_new_source_version OR status <> 'backedUp')
      ORDER BY error_code IS 'networkUnavailable', creation_date DESC, asset_id
      ON CONFLICT DO UPDATE SET outcome = 'pending'`,
     [key.runId, key.albumDirectoryId, albumId],

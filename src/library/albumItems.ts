@@ -1,5 +1,6 @@
 import * as v from 'valibot';
-import { selectRows, selectValue, SqlBooleanSchema, type SqlExecutor } from '../database/database';
+import { countAlbumAssets } from '../database/albumRepository';
+import { selectRows, SqlBooleanSchema, type SqlExecutor } from '../database/database';
 import { ERROR_CODES } from '../ports/errors';
 import { MEDIA_TYPES, RESOURCE_KINDS } from '../ports/photoLibrary';
 import { createMainFileSql, RELATIVE_PATH_SQL } from './mainFileSql';
@@ -40,20 +41,22 @@ export async function listAlbumItems(executor: SqlExecutor, query: AlbumItemQuer
   const { albumId, filter, offset, limit } = query;
   if (filter === 'flagged') return listFlaggedCopies(executor, query);
 
+  // The page's ids are found first, so that skipping `offset` rows reads only an index.
+  const [source, parameters] =
+    filter === 'all'
+      ? ['album_assets WHERE album_id = ?', [albumId]]
+      : ['unsettled_items WHERE album_id = ? AND status = ?', [albumId, filter]];
   const items = await selectRows(
     executor,
     AlbumItemSchema,
-    `${SELECT_ALBUM_ITEMS} AND ? IN ('all', status) ORDER BY creation_date DESC, asset_id LIMIT ? OFFSET ?`,
-    [albumId, filter, limit, offset],
+    `${SELECT_ALBUM_ITEMS} AND asset_id IN (SELECT asset_id FROM ${source} 
+       ORDER BY creation_date DESC, asset_id LIMIT ? OFFSET ?)
+     ORDER BY +creation_date DESC, asset_id`,
+    [albumId, ...parameters, limit, offset],
   );
   if (filter !== 'all' || items.length === limit) return items;
 
-  const itemCount = await selectValue(
-    executor,
-    v.number(),
-    'SELECT count(*) AS value FROM album_assets WHERE album_id = ?',
-    [albumId],
-  );
+  const itemCount = await countAlbumAssets(executor, [albumId]);
   const flaggedQuery = { ...query, offset: Math.max(0, offset - itemCount), limit: limit - items.length };
   return [...items, ...(await listFlaggedCopies(executor, flaggedQuery))];
 }

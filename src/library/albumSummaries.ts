@@ -8,7 +8,8 @@ const AlbumSummaryRowSchema = v.object({
   isEnabled: SqlBooleanSchema,
   coverAssetId: v.nullable(v.string()),
   itemCount: v.number(),
-  backedUpCount: v.number(),
+  /** Items that are not backed up. */
+  openCount: v.number(),
   failedCount: v.number(),
   cloudOnlyCount: v.number(),
   flaggedCount: v.number(),
@@ -29,20 +30,25 @@ export async function listAlbumSummaries(executor: SqlExecutor): Promise<StoredA
        (SELECT asset_id FROM album_assets WHERE album_id = albums.id ORDER BY creation_date DESC LIMIT 1)
          AS coverAssetId,
        (SELECT count(*) FROM flagged_items WHERE album_directory_id = directory.id) AS flaggedCount,
-       coalesce(item_count, 0) AS itemCount, coalesce(backed_up_count, 0) AS backedUpCount,
-       coalesce(failed_count, 0) AS failedCount, coalesce(cloud_only_count, 0) AS cloudOnlyCount,
-       coalesce(byte_count, 0) AS estimatedByteCount
+       (SELECT count(*) FROM album_assets WHERE album_id = albums.id) AS itemCount,
+       (SELECT coalesce(sum(estimated_byte_size), 0) FROM album_assets WHERE album_id = albums.id)
+         AS estimatedByteCount,
+       (SELECT count(*) FROM album_assets WHERE album_id = albums.id AND NOT is_settled)
+         - coalesce(backed_up_count, 0) AS openCount,
+       coalesce(failed_count, 0) AS failedCount, coalesce(cloud_only_count, 0) AS cloudOnlyCount
      FROM albums
      LEFT JOIN active_album_directories directory ON directory.album_id = albums.id
      LEFT JOIN (
-       SELECT album_id, count(*) AS item_count, sum(status = 'backedUp') AS backed_up_count,
-         sum(status = 'failed') AS failed_count, sum(status = 'cloudOnly') AS cloud_only_count,
-         sum(estimated_byte_size) AS byte_count
-       FROM album_items GROUP BY album_id) counts ON counts.album_id = albums.id
+       SELECT album_id, sum(status = 'backedUp') AS backed_up_count, sum(status = 'failed') AS failed_count,
+         sum(status = 'cloudOnly') AS cloud_only_count
+       FROM unsettled_items
+       WHERE album_id IN (SELECT album_id FROM active_album_directories) AND item_id NOTNULL
+       GROUP BY album_id) counts ON counts.album_id = albums.id
      WHERE is_present ORDER BY sort_index`,
   );
-  return rows.map((row) => ({
+  return rows.map(({ openCount, ...row }) => ({
     ...row,
-    pendingCount: row.itemCount - row.backedUpCount - row.failedCount - row.cloudOnlyCount,
+    backedUpCount: row.itemCount - openCount,
+    pendingCount: openCount - row.failedCount - row.cloudOnlyCount,
   }));
 }

@@ -7,7 +7,8 @@ import type { BackupStatus } from './types';
 
 const PREVIEW_ASSET_COUNT = 5;
 
-const SELECTED_ITEMS = 'album_items WHERE album_id IN (SELECT id FROM albums WHERE is_enabled)';
+const OPEN_ITEMS = `unsettled_items
+  WHERE album_id IN (SELECT id FROM albums WHERE is_enabled) AND status <> 'backedUp'`;
 
 const TotalsSchema = v.object({
   libraryAssetCount: v.number(),
@@ -72,7 +73,7 @@ function getOpenCounts(executor: SqlExecutor): Promise<v.InferOutput<typeof Open
        count(*) FILTER (WHERE NOT has_failed AND is_cloud_only) AS cloudOnlyAssetCount,
        count(*) FILTER (WHERE NOT has_failed AND NOT is_cloud_only) AS pendingAssetCount
      FROM (SELECT max(status = 'failed') AS has_failed, max(status = 'cloudOnly') AS is_cloud_only
-       FROM ${SELECTED_ITEMS} AND status <> 'backedUp' GROUP BY +asset_id)`,
+       FROM ${OPEN_ITEMS} GROUP BY +asset_id)`,
   );
 }
 
@@ -80,7 +81,7 @@ function listNewestOpenAssetIds(executor: SqlExecutor): Promise<string[]> {
   return selectValues(
     executor,
     v.string(),
-    `SELECT DISTINCT asset_id AS value FROM ${SELECTED_ITEMS} AND status <> 'backedUp'
+    `SELECT DISTINCT asset_id AS value FROM ${OPEN_ITEMS}
      ORDER BY creation_date DESC LIMIT ?`,
     [PREVIEW_ASSET_COUNT],
   );

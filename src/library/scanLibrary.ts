@@ -1,11 +1,5 @@
 import { replaceAlbumAssets, replaceAlbums } from '../database/albumRepository';
-import {
-  addScannedAssets,
-  clearScannedAssets,
-  deleteUnscannedAssets,
-  saveAssets,
-  type AssetRow,
-} from '../database/assetRepository';
+import { deleteUnscannedAssets, isPageUnchanged, savePage, type AssetRow } from '../database/assetRepository';
 import type { Database } from '../database/database';
 import { unflagReturnedItems } from '../database/flagRepository';
 import { getLibraryScan, saveLibraryScan } from '../database/libraryScanRepository';
@@ -13,7 +7,7 @@ import { getErrorCode } from '../ports/errors';
 import type { Asset, Page, PhotoLibrary, PhotoPermission } from '../ports/photoLibrary';
 import { estimateByteSize } from './estimateByteSize';
 
-const PAGE_SIZE = 2000;
+const PAGE_SIZE = 1000;
 
 export interface ScanContext {
   photoLibrary: PhotoLibrary;
@@ -76,25 +70,20 @@ async function scanAssets(
   { photoLibrary, database }: ScanContext,
   onProgress?: ScanListener,
 ): Promise<number> {
-  let assetCount = 0;
-  await clearScannedAssets(database);
+  const scan = { pageCount: 0, assetCount: 0 };
   await forEachPage(
     (pageKey) => photoLibrary.listAssets(pageKey, PAGE_SIZE),
     async (assets) => {
-      const changedIds = await addScannedAssets(
-        database,
-        assets.map((asset) => [asset.id, getSourceVersion(asset)]),
-      );
-      if (changedIds.size > 0) {
-        await saveAssets(database, assets.filter((asset) => changedIds.has(asset.id)).map(createAssetRow));
-      }
-      assetCount += assets.length;
-      onProgress?.(assetCount);
+      const page = { pageIndex: scan.pageCount, assetsJson: JSON.stringify(assets) };
+      if (!(await isPageUnchanged(database, page)))
+        await savePage(database, page, assets.map(createAssetRow));
+      scan.pageCount += 1;
+      scan.assetCount += assets.length;
+      onProgress?.(scan.assetCount);
     },
   );
-  await deleteUnscannedAssets(database);
-  await clearScannedAssets(database);
-  return assetCount;
+  await deleteUnscannedAssets(database, scan);
+  return scan.assetCount;
 }
 
 /** Returns false when an album was deleted during the scan. */
@@ -133,7 +122,13 @@ async function forEachPage<Entry>(
 }
 
 function getSourceVersion(asset: Asset): string {
-  return `${asset.modificationDate ?? ''}/${asset.byteSize ?? ''}/${asset.creationDate ?? ''}/${asset.mediaType}/${asset.hasMutableResources}`;
+  return [
+    asset.modificationDate,
+    asset.byteSize,
+    asset.creationDate,
+    asset.mediaType,
+    asset.hasMutableResources,
+  ].join('/');
 }
 
 function createAssetRow(asset: Asset): AssetRow {

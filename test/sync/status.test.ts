@@ -1,4 +1,4 @@
-import { createLivePhoto, createPhoto, createPhotos } from '../support/assets';
+import { createEditedPhoto, createLivePhoto, createPhoto, createPhotos } from '../support/assets';
 import { createTestApp } from '../support/testApp';
 
 test('an asset in two selected albums counts once, and only when both have it', async () => {
@@ -107,4 +107,62 @@ test("an item's detail lists its files, the original first", async () => {
     { kind: 'photo', relativePath: 'Trip/A.HEIC' },
     { kind: 'pairedVideo', relativePath: 'Trip/A.MOV' },
   ]);
+});
+
+test('turning edited versions on makes an edited photo pending', async () => {
+  const albums = { Trip: [createEditedPhoto('A')] };
+  const app = await createTestApp({ albums, settings: { shouldExportEditedVersions: false } });
+  await app.runSync();
+
+  await app.application.updateSettings({ shouldExportEditedVersions: true });
+
+  expect(await app.application.getBackupStatus()).toMatchObject({ pendingAssetCount: 1 });
+});
+
+test('forgetting the only drive makes everything pending', async () => {
+  const app = await createTestApp({ albums: { Trip: createPhotos(2) } });
+  const { destinationId } = await app.runSync();
+
+  await app.application.forgetDestination(destinationId);
+
+  expect(await app.application.getBackupStatus()).toMatchObject({ pendingAssetCount: 2 });
+});
+
+test('a scan notices a photo that was replaced by another on a later page', async () => {
+  const app = await createTestApp({ assets: createPhotos(2500), selectedAlbumIds: ['ALL'] });
+  app.fakes.photoLibrary.removeAssets(['IMG_2400']);
+  app.fakes.photoLibrary.addAssets([createPhoto('new')]);
+
+  await app.application.refreshStatus();
+
+  expect(await app.application.getItemDetail('ALL', 'IMG_2400')).toBeNull();
+  expect(await app.application.getBackupStatus()).toMatchObject({ libraryAssetCount: 2500 });
+});
+
+test('an album has its photos again when full access returns', async () => {
+  const app = await createTestApp({ albums: { Trip: createPhotos(3) } });
+  await app.runSync();
+  app.fakes.photoLibrary.limitAccess(['IMG_0001']);
+  await app.application.refreshStatus();
+  app.fakes.photoLibrary.setPermission('full');
+
+  await app.application.refreshStatus();
+
+  expect(await app.application.getBackupStatus()).toMatchObject({ backedUpAssetCount: 3 });
+});
+
+test('a filter pages through only the items with that status, newest first', async () => {
+  const app = await createTestApp({ albums: { Trip: [createPhoto('A')] } });
+  await app.runSync();
+  app.fakes.photoLibrary.addAssets(createPhotos(3), 'Trip');
+  await app.application.refreshStatus();
+
+  const items = await app.application.listAlbumItems({
+    albumId: 'Trip',
+    filter: 'pending',
+    offset: 1,
+    limit: 5,
+  });
+
+  expect(items.map(({ assetId }) => assetId)).toEqual(['IMG_0002', 'IMG_0001']);
 });

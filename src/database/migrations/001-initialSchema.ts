@@ -1,3 +1,5 @@
+import { INITIAL_TRIGGERS } from './001-initialTriggers';
+
 // Dates are epoch milliseconds. docs/architecture.md describes each table.
 export const INITIAL_SCHEMA = [
   `CREATE TABLE settings (
@@ -27,6 +29,16 @@ export const INITIAL_SCHEMA = [
     is_present INTEGER NOT NULL
   ) STRICT`,
 
+  `CREATE TABLE scanned_pages (
+    page_index INTEGER PRIMARY KEY,
+    assets_json TEXT NOT NULL
+  ) STRICT`,
+
+  `CREATE TABLE scanned_albums (
+    album_id TEXT PRIMARY KEY REFERENCES albums,
+    asset_ids_json TEXT NOT NULL
+  ) STRICT`,
+
   `CREATE TABLE assets (
     id TEXT PRIMARY KEY,
     source_version TEXT NOT NULL,
@@ -42,10 +54,13 @@ export const INITIAL_SCHEMA = [
     album_id TEXT NOT NULL REFERENCES albums,
     asset_id TEXT NOT NULL REFERENCES assets ON DELETE CASCADE,
     creation_date INTEGER,
+    estimated_byte_size INTEGER NOT NULL,
+    is_settled INTEGER NOT NULL DEFAULT 0,
     PRIMARY KEY (album_id, asset_id)
   ) STRICT, WITHOUT ROWID`,
   'CREATE INDEX album_assets_by_asset ON album_assets (asset_id)',
   'CREATE INDEX album_assets_by_date ON album_assets (album_id, creation_date DESC)',
+  'CREATE INDEX album_assets_unsettled ON album_assets (album_id) WHERE NOT is_settled',
 
   `CREATE TABLE destinations (
     id TEXT PRIMARY KEY,
@@ -116,13 +131,6 @@ export const INITIAL_SCHEMA = [
   ) STRICT, WITHOUT ROWID`,
   'CREATE INDEX exported_files_by_directory ON exported_files (directory_id, state, file_name, byte_size)',
   `CREATE INDEX exported_files_unconfirmed ON exported_files (directory_id) WHERE state = 'unconfirmed'`,
-  // The invalidation commits with the row, so a crash cannot leave a checksum list stale for good.
-  `CREATE TRIGGER invalidate_checksum_list_on_insert AFTER INSERT ON exported_files BEGIN
-    UPDATE directories SET checksum_list_hash = NULL WHERE id = new.directory_id AND checksum_list_hash NOTNULL;
-  END`,
-  `CREATE TRIGGER invalidate_checksum_list_on_delete AFTER DELETE ON exported_files BEGIN
-    UPDATE directories SET checksum_list_hash = NULL WHERE id = old.directory_id AND checksum_list_hash NOTNULL;
-  END`,
 
   `CREATE TABLE damaged_untracked_files (
     destination_id TEXT NOT NULL REFERENCES destinations ON DELETE CASCADE,
@@ -180,6 +188,8 @@ export const INITIAL_SCHEMA = [
     relative_path TEXT NOT NULL,
     was_modified INTEGER NOT NULL
   ) STRICT`,
+
+  ...INITIAL_TRIGGERS,
 
   'INSERT INTO settings (id) VALUES (1)',
   'INSERT INTO library_scan (id) VALUES (1)',

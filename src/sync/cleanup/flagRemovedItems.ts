@@ -4,7 +4,7 @@ import type { SqlExecutor } from '../../database/database';
 import {
   countAssetsOffPhone,
   countFlaggedItems,
-  flagItemsOutsideAlbums,
+  flagItemsOutsideAlbum,
   requireReviewOfItemsOffPhone,
 } from '../../database/flagRepository';
 import { getLibraryScan } from '../../database/libraryScanRepository';
@@ -27,10 +27,7 @@ export async function flagRemovedItems(context: RunContext, albums: AlbumDirecto
   const deletedAlbums = (await listAlbumDirectories(database)).filter(
     ({ isAlbumPresent }) => !isAlbumPresent && run.albumId === null,
   );
-  await flagItemsOutsideAlbums(
-    database,
-    [...albums, ...deletedAlbums].map(({ id }) => id),
-  );
+  for (const album of [...albums, ...deletedAlbums]) await flagItemsOutsideAlbum(database, album);
   await requireReviewAfterMassRemoval(database);
 }
 

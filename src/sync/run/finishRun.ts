@@ -1,3 +1,4 @@
+import { settleBackedUpItems } from '../../database/albumRepository';
 import type { Database } from '../../database/database';
 import { setLastBackupTime } from '../../database/destinationRepository';
 import { compactRunItems } from '../../database/runReportRepository';
@@ -41,6 +42,7 @@ export function finishRun(
   timing: { endedAt: number | null; elapsedMs: number },
 ): Promise<SyncRun> {
   return database.runTransaction(async (transaction) => {
+    await settleBackedUpItems(transaction);
     await updateRunCounts(transaction, runId);
     await saveRunEnding(transaction, runId, ending, timing);
     const run = await getRun(transaction, runId);

@@ -1,15 +1,11 @@
-/** Created on each launch and never stored, so these can change without a migration. */
-export const TEMPORARY_SCHEMA = [
-  'CREATE TEMP TABLE IF NOT EXISTS scanned_assets (id TEXT NOT NULL, source_version TEXT NOT NULL) STRICT',
-
-  `CREATE TEMP VIEW IF NOT EXISTS active_album_directories AS
-   SELECT * FROM album_directories WHERE destination_id = (SELECT active_destination_id FROM settings)`,
-
-  // The only definition of "backed up": one row per asset in each album, on the active destination.
-  // A new source_version matters only to mutable resources, because viewing a photo changes it too.
-  `CREATE TEMP VIEW IF NOT EXISTS album_items AS
+/**
+ * The only definition of "backed up": one row per asset in each album, on the active destination.
+ * A new source_version matters only to mutable resources, because viewing a photo changes it too.
+ */
+function createItemView(viewName: string, membershipSql: string): string {
+  return `CREATE TEMP VIEW IF NOT EXISTS ${viewName} AS
    SELECT album_assets.album_id, album_assets.asset_id, album_assets.creation_date,
-     assets.media_type, assets.duration_ms, assets.estimated_byte_size, assets.is_byte_size_exact,
+     album_assets.estimated_byte_size, assets.media_type, assets.duration_ms,
      items.id AS item_id, items.error_code,
      items.source_version IS NOT assets.source_version AS has_new_source_version,
      CASE
@@ -21,12 +17,27 @@ export const TEMPORARY_SCHEMA = [
          THEN 'backedUp'
        ELSE 'pending'
      END AS status
-   FROM album_assets
-   CROSS JOIN assets ON assets.id = album_assets.asset_id
+   FROM ${membershipSql} album_assets
    LEFT JOIN album_directories ON album_directories.album_id = album_assets.album_id
      AND album_directories.destination_id = (SELECT active_destination_id FROM settings)
    LEFT JOIN exported_items items
-     ON items.album_directory_id = album_directories.id AND items.asset_id = album_assets.asset_id`,
+     ON items.album_directory_id = album_directories.id AND items.asset_id = album_assets.asset_id
+   CROSS JOIN assets ON assets.id = album_assets.asset_id`;
+}
+
+/** Created on each launch and never stored, so these can change without a migration. */
+export const VIEWS = [
+  `CREATE TEMP VIEW IF NOT EXISTS active_album_directories AS
+   SELECT * FROM album_directories WHERE destination_id = (SELECT active_destination_id FROM settings)`,
+
+  createItemView('album_items', 'album_assets'),
+
+  // A settled item is known to be backed up at its current version, so that counting and planning
+  // cost time only for the others. An unsettled one can have any status.
+  createItemView(
+    'unsettled_items',
+    '(SELECT * FROM album_assets INDEXED BY album_assets_unsettled WHERE NOT is_settled)',
+  ),
 
   `CREATE TEMP VIEW IF NOT EXISTS flagged_items AS
    SELECT items.*, active_album_directories.album_id,
