@@ -121,8 +121,9 @@ test('copying what fits ends with Drive full', async () => {
 
 test('an unexpected failure can be tried again', async () => {
   const app = await createOnboardedApp({ albums: { Trip: createPhotos(2) } });
+  await app.runSync();
   await renderApp(app);
-  await screen.findByText('2 to back up');
+  await screen.findByText('Everything is backed up');
   jest
     .spyOn(app.fakes.photoLibrary, 'getLibraryState')
     .mockRejectedValueOnce(new AppError('unknown', 'injected'));
@@ -131,5 +132,5 @@ test('an unexpected failure can be tried again', async () => {
 
   await pressButton('Try again');
 
-  expect(await screen.findByRole('heading', { name: '2 items backed up' })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Nothing new to back up' })).toBeOnTheScreen();
 });

@@ -144,9 +144,9 @@ export const syncProgressScenarios: Scenario[] = [
   },
   {
     name: 'progress-failed',
-    arrange: THREE_ALBUMS,
+    arrange: [...CONNECTED, runSync()],
     steps: [
-      waitForText('to back up'),
+      waitForText('Everything is backed up'),
       failCalls('photoLibrary.getLibraryState', 'unknown'),
       SYNC_ALL,
       waitForText('Something unexpected'),

@@ -51,7 +51,11 @@ export function FlaggedItemRow({ group, index, actions }: FlaggedItemRowProps) {
             size={thumbnailSize}
           />
           <View style={styles.flexible}>
-            <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
+            <Text
+              variant={isCompact ? 'captionStrong' : 'bodyStrong'}
+              numberOfLines={1}
+              ellipsizeMode="middle"
+            >
               {item.fileName}
             </Text>
             <Text variant="caption" color={isHighlighted ? 'warning' : 'secondaryText'}>

@@ -15,12 +15,15 @@ function createConfirmation(title: string, consequence: string): Confirmation {
 }
 
 export function createItemConfirmation({ fileName, isOnPhone }: FlaggedItem): Confirmation {
-  return createConfirmation(`Delete ${fileName}?`, isOnPhone ? 'It stays on your phone.' : ONLY_COPY_WARNING);
+  return createConfirmation(
+    `Delete ${fileName}?`,
+    isOnPhone ? 'It stays in your photo library.' : ONLY_COPY_WARNING,
+  );
 }
 
 function formatGroupConsequence({ itemCount, offPhoneItemCount }: FlaggedGroup): string {
   if (offPhoneItemCount === 0)
-    return itemCount === 1 ? 'It stays on your phone.' : 'They stay on your phone.';
+    return itemCount === 1 ? 'It stays in your photo library.' : 'They stay in your photo library.';
   if (itemCount === 1) return ONLY_COPY_WARNING;
   if (offPhoneItemCount === 1) return 'One of them is no longer on your phone, so this may be its only copy.';
   const subject = offPhoneItemCount === itemCount ? 'They' : `${formatCount(offPhoneItemCount)} of them`;

@@ -23,7 +23,7 @@ export function PaywallPitch() {
     <View style={styles.pitch}>
       <StatusHero
         illustration={<PhotoStack assetIds={previewAssetIds} height={photoHeight} />}
-        title="Keep backing up with Pro"
+        title={'Keep backing up with\u00A0Pro'}
       />
       <View style={styles.benefits}>
         {benefits.map((benefit) => (

@@ -5,10 +5,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useRootNavigation } from '../../navigation/routes';
 import { useBackupStatus } from '../../queries/useBackupStatus';
-import { useCurrentTime } from '../../queries/useDevice';
+import { useCapabilities, useCurrentTime } from '../../queries/useDevice';
 import type { CleanupHoldReason, RunReport } from '../../sync/types';
 import { formatCount, formatDateTime, formatQuantity } from '../../ui/format';
 import { IconTile } from '../../ui/Icon';
+import { getLibraryExclusions } from '../../ui/libraryExclusions';
 import { ListRow } from '../../ui/ListRow';
 import { ListSection } from '../../ui/ListSection';
 import { Text } from '../../ui/Text';
@@ -56,6 +57,7 @@ function ReplacedFilesRow({ report: { replacedFiles, replacedFileCount } }: { re
 export function ReportDetails({ report, isLatest }: { report: RunReport; isLatest: boolean }) {
   const { run } = report;
   const navigation = useRootNavigation();
+  const exclusions = getLibraryExclusions(useCapabilities());
   const currentTime = useCurrentTime();
   const currentFlaggedCount = useBackupStatus()?.flaggedItemCount ?? run.flaggedCount;
   const flaggedCount = isLatest ? currentFlaggedCount : run.flaggedCount;
@@ -67,7 +69,9 @@ export function ReportDetails({ report, isLatest }: { report: RunReport; isLates
   return (
     <ListSection
       title="Details"
-      footnote={run.albumId === null ? 'A photo in two folders counts as two items.' : undefined}
+      footnote={
+        run.albumId === null ? `A photo in two folders counts as two items. ${exclusions}` : undefined
+      }
     >
       {flaggedCount > 0 && (
         <ListRow

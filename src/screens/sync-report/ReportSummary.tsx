@@ -23,8 +23,8 @@ function formatOutcome(run: SyncRun, capabilities: Capabilities): string {
   if (run.copiedCount > 0) return `Copied ${formatBytes(run.copiedByteCount)} in ${duration}.`;
   if (getRunHeadline(run).tone !== 'success') return 'Nothing was copied.';
   // Photos outside the run's albums may still be missing from the drive, so the sentence names its scope.
-  const scope = run.albumId === null ? 'the selected albums' : 'this album';
-  return `The drive is up to date with ${scope}.`;
+  const scope = run.albumId === null ? 'The selected albums were' : 'This album was';
+  return `${scope} already backed up.`;
 }
 
 function getStats(run: SyncRun): Stat[] {
