@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useRootNavigation } from '../navigation/routes';
 import type { Confirmation } from '../ports/dialogs';
 import { getErrorCode } from '../ports/errors';
-import type { RunRequest } from '../sync/types';
+import type { RunKind, RunRequest, SyncRun } from '../sync/types';
 import { useApplication } from './ApplicationProvider';
 import { useProGate } from './useProGate';
 import { useIsRunActive } from './useSyncSnapshot';
@@ -17,9 +17,15 @@ const CLOUD_DOWNLOAD_CONSENT: Confirmation = {
   isDestructive: false,
 };
 
+function createUserRequest(kind: RunKind, albumId: string | null): RunRequest {
+  return { kind, albumId, trigger: albumId === null ? 'manual' : 'album' };
+}
+
 interface RunActions {
   startRun: (request: RunRequest) => void;
   resumeRun: (runId: number) => void;
+  /** Starts a new run of the same kind and albums. */
+  retryRun: (run: SyncRun) => void;
   /** Asks for consent unless downloads are already allowed, then syncs `albumId` (null: every album). */
   downloadCloudOriginals: (albumId: string | null) => void;
   confirmSpace: () => void;
@@ -56,8 +62,7 @@ export function useRunActions(): RunActions {
         if (!(await application.services.dialogs.showConfirmation(CLOUD_DOWNLOAD_CONSENT))) return;
         await application.updateSettings({ isCloudDownloadAllowed: true });
       }
-      const trigger = albumId === null ? 'manual' : 'album';
-      launchRun(() => application.startRun({ kind: 'sync', trigger, albumId }));
+      launchRun(() => application.startRun(createUserRequest('sync', albumId)));
     },
   });
 
@@ -77,6 +82,9 @@ export function useRunActions(): RunActions {
     },
     resumeRun: (runId) => {
       requestRun(launchRun, () => application.resumeRun(runId));
+    },
+    retryRun: ({ kind, albumId }) => {
+      requestRun(launchRun, () => application.startRun(createUserRequest(kind, albumId)));
     },
     downloadCloudOriginals: (albumId) => {
       requestRun(launchCloudSync, albumId);

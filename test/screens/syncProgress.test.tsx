@@ -119,7 +119,8 @@ test('copying what fits ends with Drive full', async () => {
   expect(app.files.listFiles()).toHaveLength(2);
 });
 
-test('an unexpected failure can be tried again', async () => {
+test('an unexpected failure is logged and can be tried again', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
   const app = await createOnboardedApp({ albums: { Trip: createPhotos(2) } });
   await app.runSync();
   await renderApp(app);
@@ -133,4 +134,5 @@ test('an unexpected failure can be tried again', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByRole('heading', { name: 'Nothing new to back up' })).toBeOnTheScreen();
+  expect(warn).toHaveBeenCalledTimes(1);
 });

@@ -26,7 +26,7 @@ interface InterruptedRunViewProps {
 
 export function InterruptedRunView({ run, progress }: InterruptedRunViewProps) {
   const navigation = useRootNavigation();
-  const { startRun, resumeRun } = useRunActions();
+  const { retryRun, resumeRun } = useRunActions();
   const destination = useDestinations()?.find(({ id }) => id === run.destinationId);
   const { title, message, pill, drive } = describeInterruption(run, destination, useCapabilities());
   const height = useIllustrationHeight(190);
@@ -39,11 +39,7 @@ export function InterruptedRunView({ run, progress }: InterruptedRunViewProps) {
         <Button
           label="Try again"
           onPress={() => {
-            startRun({
-              kind: run.kind,
-              trigger: run.albumId === null ? 'manual' : 'album',
-              albumId: run.albumId,
-            });
+            retryRun(run);
           }}
         />
       ) : (

@@ -12,8 +12,7 @@ const FAT32_ERROR_CODES: ErrorCode[] = ['fileTooLarge', 'directoryFull'];
 const PERMANENT_ERROR_CODES: ErrorCode[] = [...FAT32_ERROR_CODES, 'fileDamaged', 'invalidPath'];
 
 function useNextRunAction({ run, failures }: RunReport): Action | null {
-  const { startRun, resumeRun, downloadCloudOriginals } = useRunActions();
-  const { kind, albumId } = run;
+  const { retryRun, resumeRun, downloadCloudOriginals } = useRunActions();
 
   if (run.state === 'paused' || run.state === 'interrupted') {
     return {
@@ -27,17 +26,16 @@ function useNextRunAction({ run, failures }: RunReport): Action | null {
     return {
       label: 'Download originals from iCloud',
       onPress: () => {
-        downloadCloudOriginals(albumId);
+        downloadCloudOriginals(run.albumId);
       },
     };
   }
   const hasTemporaryFailure = failures.some(({ errorCode }) => !PERMANENT_ERROR_CODES.includes(errorCode));
   if (run.state === 'failed' || run.wasOffline || run.pendingCount > 0 || hasTemporaryFailure) {
-    const trigger = albumId === null ? 'manual' : 'album';
     return {
       label: 'Try again',
       onPress: () => {
-        startRun({ kind, trigger, albumId });
+        retryRun(run);
       },
     };
   }
