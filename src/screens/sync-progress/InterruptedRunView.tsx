@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useRootNavigation } from '../../navigation/routes';
 import { useDismissButton } from '../../navigation/useDismissButton';
+import { useBackupStatus } from '../../queries/useBackupStatus';
 import { useDestinations } from '../../queries/useDestinations';
 import { useCapabilities } from '../../queries/useDevice';
 import { useRunActions } from '../../queries/useRunActions';
@@ -29,6 +30,7 @@ export function InterruptedRunView({ run, progress }: InterruptedRunViewProps) {
   const { retryRun, resumeRun } = useRunActions();
   const destination = useDestinations()?.find(({ id }) => id === run.destinationId);
   const { title, message, pill, drive } = describeInterruption(run, destination, useCapabilities());
+  const previewAssetIds = useBackupStatus()?.previewAssetIds;
   const height = useIllustrationHeight(190);
   useDismissButton(null, `${RUN_KIND_NAMES[run.kind]} interrupted`);
   useAnnouncement(`${title} ${message}`);
@@ -79,7 +81,11 @@ export function InterruptedRunView({ run, progress }: InterruptedRunViewProps) {
         <UnpluggedDrive />
       </View>
     ) : (
-      <PhotosOnDrive assetIds={progress.recentAssetIds} height={height} light={drive} />
+      <PhotosOnDrive
+        assetIds={progress.recentAssetIds.length > 0 ? progress.recentAssetIds : previewAssetIds}
+        height={height}
+        light={drive}
+      />
     );
   return (
     <Screen footer={footer} contentStyle={styles.content}>
