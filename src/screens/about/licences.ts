@@ -83,7 +83,7 @@ export const LIBRARIES: Library[] = [
   { name: 'Valibot', packageNames: ['valibot'], licence: 'MIT', copyright: 'Fabian Hiller' },
   {
     name: 'XState',
-    packageNames: ['xstate', '@xstate/react'],
+    packageNames: ['xstate'],
     licence: 'MIT',
     copyright: '2015 David Khourshid',
   },
