@@ -1,5 +1,7 @@
+import { basename } from 'node:path';
 import fc from 'fast-check';
 import type { FakePlatform } from '../../dev/fakes/platform';
+import type { SyncRun } from '../../src/sync/types';
 import { runCleanupTasks } from '../support/cleanup';
 import {
   isPartialFile,
@@ -63,13 +65,29 @@ async function syncAndVerify(history: History): Promise<void> {
 
   await expectNoLoss(history, async () => {
     const run = await app.runSync();
-    if (hasFullAccess) expect(run).toMatchObject({ state: 'completed', failedCount: 0, pendingCount: 0 });
+    if (hasFullAccess) await expectSuccessfulRun(history, run);
     return [];
   });
 
   if (hasFullAccess) await expectCompleteBackup(history, history.corruptedContents);
   else
     expect((await app.application.getBackupStatus()).flaggedItemCount).toBeLessThanOrEqual(flaggedItemCount);
+}
+
+/** The one accepted failure is the report of a corrupted copy that has left its album. */
+async function expectSuccessfulRun(
+  { app, pluggedDrive, corruptedContents }: History,
+  run: SyncRun,
+): Promise<void> {
+  expect(run).toMatchObject({ state: 'completed', pendingCount: 0 });
+  const corruptedFileNames = Object.entries(pluggedDrive.files.readFiles())
+    .filter(([, content]) => corruptedContents.has(content))
+    .map(([relativePath]) => basename(relativePath));
+  const report = await app.application.getRunReport(run.id);
+  const unexpectedFailures = report?.failures.filter(
+    ({ errorCode, fileName }) => errorCode !== 'fileDamaged' || !corruptedFileNames.includes(fileName ?? ''),
+  );
+  expect(unexpectedFailures).toEqual([]);
 }
 
 /** Returns the contents that the unplug discarded. */
