@@ -210,6 +210,7 @@ const QueueSummarySchema = v.object({
   coverAssetId: v.nullable(v.string()),
   itemCount: v.number(),
   processedItemCount: v.number(),
+  backedUpItemCount: v.number(),
   estimatedByteCount: v.number(),
   processedEstimatedByteCount: v.number(),
   readByteCount: v.number(),
@@ -227,6 +228,7 @@ export function listQueueSummaries(executor: SqlExecutor, runId: number): Promis
        (SELECT asset_id FROM album_assets WHERE album_id = albums.id ORDER BY creation_date DESC LIMIT 1)
          AS coverAssetId,
        count(*) AS itemCount, count(*) FILTER (WHERE outcome <> 'pending') AS processedItemCount,
+       count(*) FILTER (WHERE outcome IN ('copied', 'skipped')) AS backedUpItemCount,
        sum(estimated_byte_count) AS estimatedByteCount,
        sum(iif(outcome = 'pending', 0, estimated_byte_count)) AS processedEstimatedByteCount,
        sum(iif(outcome = 'pending', 0, read_byte_count)) AS readByteCount,

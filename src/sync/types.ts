@@ -1,11 +1,10 @@
 import type { SyncRun } from '../database/runRepository';
 import type { ErrorCode } from '../ports/errors';
 
-export type { ReplacedFile, RunFailure, RunReport } from '../database/runReportRepository';
+export type { RunFailure, RunReport } from '../database/runReportRepository';
 export type { RunRequest, SyncRun } from '../database/runRepository';
 
 export type RunKind = SyncRun['kind'];
-export type RunTrigger = SyncRun['trigger'];
 export type RunState = SyncRun['state'];
 export type InterruptionReason = NonNullable<SyncRun['interruptionReason']>;
 export type CleanupHoldReason = NonNullable<SyncRun['cleanupHoldReason']>;
@@ -16,6 +15,8 @@ export interface AlbumProgress {
   coverAssetId: string | null;
   itemCount: number;
   processedItemCount: number;
+  /** The processed items that were copied or skipped. */
+  backedUpItemCount: number;
 }
 
 export interface RunProgress {

@@ -1,5 +1,8 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { View } from 'react-native';
 import type { AlbumProgress, RunProgress } from '../../sync/types';
 import { formatCount, formatQuantity } from '../../ui/format';
+import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { ListSection } from '../../ui/ListSection';
 import { Text } from '../../ui/Text';
@@ -7,11 +10,24 @@ import { Thumbnail } from '../../ui/Thumbnail';
 
 const VISIBLE_ALBUM_COUNT = 3;
 
-/** A finished album gets no success mark: `processedItemCount` includes failed items. */
-function formatAlbumProgress(album: AlbumProgress, currentAlbumId: string | null): string {
-  if (album.processedItemCount >= album.itemCount) return 'Finished';
-  if (album.processedItemCount === 0 && album.albumId !== currentAlbumId) return 'Waiting';
-  return `${formatCount(album.processedItemCount)} of ${formatCount(album.itemCount)}`;
+function formatAlbumProgress(album: AlbumProgress, isCurrent: boolean): string {
+  if (album.processedItemCount === 0 && !isCurrent) return 'Waiting';
+  return `${formatCount(album.backedUpItemCount)} of ${formatCount(album.itemCount)}`;
+}
+
+function AlbumState({ album, isCurrent }: { album: AlbumProgress; isCurrent: boolean }) {
+  if (album.backedUpItemCount === album.itemCount) {
+    return (
+      <View accessible role="img" aria-label="Finished">
+        <Icon icon={CircleCheck} size={20} color="success" />
+      </View>
+    );
+  }
+  return (
+    <Text color={isCurrent ? 'text' : 'secondaryText'} align="right" isNumeric>
+      {formatAlbumProgress(album, isCurrent)}
+    </Text>
+  );
 }
 
 /** The current album between its neighbours. */
@@ -31,11 +47,7 @@ export function AlbumQueue({ progress: { albums, currentAlbumId } }: { progress:
           title={album.title}
           titleVariant="bodyStrong"
           titleLineCount={1}
-          trailing={
-            <Text color={album.albumId === currentAlbumId ? 'text' : 'secondaryText'} align="right" isNumeric>
-              {formatAlbumProgress(album, currentAlbumId)}
-            </Text>
-          }
+          trailing={<AlbumState album={album} isCurrent={album.albumId === currentAlbumId} />}
         />
       ))}
     </ListSection>

@@ -13,7 +13,7 @@ export async function processItem(
   job: ItemJob,
   stage: Stage,
   listResources: () => Promise<Resource[]>,
-): Promise<void> {
+): Promise<ItemResult> {
   const { database } = job.context;
   const previousStatus = job.item.status;
 
@@ -33,6 +33,7 @@ export async function processItem(
     if (result.outcome !== 'notReady') await job.save(transaction);
     await saveItemResult(transaction, job.entry.id, result);
   });
+  return result;
 }
 
 function createResult(job: ItemJob, stage: Stage): ItemResult {

@@ -81,8 +81,8 @@ function processBatch(
 
     progress.startItem(entry, album.albumId);
     try {
-      await processItem(job, stage, () => batch.listResources(entry.assetId));
-      progress.finishItem(entry, job.readByteCount);
+      const result = await processItem(job, stage, () => batch.listResources(entry.assetId));
+      progress.finishItem(entry, result);
     } finally {
       progress.releaseItem(entry);
     }

@@ -1,8 +1,9 @@
-import type { QueueEntry, QueueSummary } from '../../database/runQueueRepository';
+import type { ItemResult, QueueEntry, QueueSummary } from '../../database/runQueueRepository';
 import type { RequestProgress } from '../../ports/photoLibrary';
-import type { AlbumProgress, RunProgress } from '../types';
+import type { RunProgress } from '../types';
 
 const RECENT_ASSET_COUNT = 3;
+const MIN_CORRECTION_ITEM_COUNT = 10;
 const MIN_ESTIMATE_ELAPSED_MS = 3000;
 /** The fixed cost of an item, as the bytes that a drive writes in the same time. */
 const ITEM_WEIGHT_BYTES = 200_000;
@@ -90,10 +91,11 @@ export class ProgressTracker {
     this.updateItem(entry, { readByteCount, requestId: null, requestByteCount: 0, downloadFraction: null });
   }
 
-  finishItem(entry: QueueEntry, readByteCount: number): void {
+  finishItem(entry: QueueEntry, { outcome, readByteCount }: ItemResult): void {
     const album = this.albums.find(({ albumId }) => albumId === this.activeItems.get(entry)?.albumId);
     if (album === undefined) return;
     album.processedItemCount += 1;
+    if (outcome === 'copied' || outcome === 'skipped') album.backedUpItemCount += 1;
     album.processedEstimatedByteCount += entry.estimatedByteCount;
     album.readByteCount += readByteCount;
   }
@@ -113,6 +115,7 @@ export class ProgressTracker {
     const processedByteCount =
       sumBy(albums, (album) => album.readByteCount) +
       sumBy(activeItems, (item) => item.readByteCount + item.requestByteCount);
+    const remainingByteCount = estimatedByteCount - this.getProcessedEstimate();
     const isByteCountEstimated = albums.some((album) => album.hasInexactSizes);
 
     return {
@@ -120,12 +123,14 @@ export class ProgressTracker {
       scannedAssetCount: this.scannedAssetCount,
       itemCount,
       processedItemCount: this.getProcessedItemCount(),
-      byteCount: processedByteCount + estimatedByteCount - this.getProcessedEstimate(),
+      byteCount:
+        processedByteCount +
+        Math.round(remainingByteCount * (isByteCountEstimated ? this.getEstimateCorrection() : 1)),
       processedByteCount,
       isByteCountEstimated,
       fraction: totalWeight === 0 ? Number(this.step === 'finishing') : processedWeight / totalWeight,
       remainingMs: this.estimateRemainingMs(processedWeight, totalWeight),
-      albums: albums.map(createAlbumProgress),
+      albums: albums.map((album) => ({ ...album })),
       currentAlbumId: this.current.albumId,
       currentFileName: this.current.fileName,
       recentAssetIds: this.recentAssetIds,
@@ -163,6 +168,17 @@ export class ProgressTracker {
     return sumBy(this.albums, (album) => album.processedEstimatedByteCount) + activeByteCount;
   }
 
+  /** How the real sizes so far compare with their estimates. */
+  private getEstimateCorrection(): number {
+    const readByteCount = sumBy(this.albums, (album) => album.readByteCount);
+    const estimatedByteCount = sumBy(this.albums, (album) => album.processedEstimatedByteCount);
+    const hasSample =
+      this.getProcessedItemCount() >= MIN_CORRECTION_ITEM_COUNT &&
+      readByteCount > 0 &&
+      estimatedByteCount > 0;
+    return hasSample ? readByteCount / estimatedByteCount : 1;
+  }
+
   private getProcessedWeight(): number {
     return this.getProcessedEstimate() + this.getProcessedItemCount() * ITEM_WEIGHT_BYTES;
   }
@@ -173,9 +189,4 @@ export class ProgressTracker {
     if (elapsedMs < MIN_ESTIMATE_ELAPSED_MS || gainedWeight <= 0) return null;
     return Math.round(((totalWeight - processedWeight) * elapsedMs) / gainedWeight);
   }
-}
-
-function createAlbumProgress(summary: QueueSummary): AlbumProgress {
-  const { albumId, title, coverAssetId, itemCount, processedItemCount } = summary;
-  return { albumId, title, coverAssetId, itemCount, processedItemCount };
 }
