@@ -1,6 +1,5 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { AlbumItemQuery } from '../library/types';
 
 export type HelpTopic = 'privacy' | 'terms' | 'licences' | 'drives' | 'restore';
 
@@ -15,7 +14,7 @@ export type RootStackParamList = {
   PhotoAccess: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ChooseDestination: undefined;
-  AlbumDetail: { albumId: string; filter?: AlbumItemQuery['filter'] };
+  AlbumDetail: { albumId: string };
   ItemSheet: { albumId: string; assetId: string };
   SyncProgress: undefined;
   SyncReport: { runId: number };

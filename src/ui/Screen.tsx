@@ -37,6 +37,7 @@ export function ScreenFrame({
       {footer && (
         <ScrollView
           alwaysBounceVertical={false}
+          scrollsToTop={false}
           style={styles.footerFrame}
           contentContainerStyle={[
             styles.footer,

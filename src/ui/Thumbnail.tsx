@@ -11,7 +11,6 @@ interface ThumbnailProps extends ThumbnailSource {
   /** In points: the side of the square, or the longer side when `style` sets another shape. */
   size: number;
   radius?: number;
-  resizeMode?: 'cover' | 'contain';
   style?: StyleProp<ViewStyle>;
 }
 
@@ -21,7 +20,7 @@ export function Thumbnail({
   relativePath,
   size,
   radius = radii.cover,
-  resizeMode = 'cover',
+
   style,
 }: ThumbnailProps) {
   const colors = useColors();
@@ -33,7 +32,7 @@ export function Thumbnail({
       {typeof uri === 'string' && (
         <Image
           source={{ uri }}
-          resizeMode={resizeMode}
+
           accessibilityIgnoresInvertColors
           style={StyleSheet.absoluteFill}
         />

@@ -44,7 +44,7 @@ describe('headline', () => {
       call.methodName === 'getLibraryState' ? Promise.reject(new Error('injected')) : proceed(),
     );
 
-    expect(await screen.findByText("Couldn't check your photos")).toBeOnTheScreen();
+    expect(await screen.findByText("Couldn't check photos")).toBeOnTheScreen();
   });
 
   test('counts a photo that is taken while Home is open', async () => {

@@ -55,7 +55,7 @@ export const homeScenarios: Scenario[] = [
   createScenario(
     'scan-failed',
     [...SYNCED, failCalls('photoLibrary.getLibraryState', 'unknown')],
-    "Couldn't check your photos",
+    "Couldn't check photos",
   ),
   createScenario('first-sync', CONNECTED, 'Sync copies the originals'),
   {

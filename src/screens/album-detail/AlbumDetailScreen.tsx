@@ -73,8 +73,8 @@ function useSelectionSwitch({ id, isEnabled }: AlbumSummary): void {
   }, [navigation, id, isEnabled, setAlbumSelection]);
 }
 
-function AlbumGrid({ album, initialFilter }: { album: AlbumSummary; initialFilter: ItemFilter }) {
-  const [filter, setFilter] = useState(initialFilter);
+function AlbumGrid({ album }: { album: AlbumSummary }) {
+  const [filter, setFilter] = useState<ItemFilter>('all');
   const { isRefreshing, onRefresh } = useStatusRefresh();
   const grid = useGrid(album, filter);
   const rowCount = Math.ceil(grid.itemCount / grid.columnCount);
@@ -102,10 +102,10 @@ function AlbumGrid({ album, initialFilter }: { album: AlbumSummary; initialFilte
 }
 
 export function AlbumDetailScreen({ navigation, route }: RootScreenProps<'AlbumDetail'>) {
-  const { albumId, filter = 'all' } = route.params;
+  const { albumId } = route.params;
   const albums = useAlbums();
   const album = albums?.find(({ id }) => id === albumId);
-  if (album) return <AlbumGrid album={album} initialFilter={filter} />;
+  if (album) return <AlbumGrid album={album} />;
   return (
     <Screen>
       {albums === undefined ? (

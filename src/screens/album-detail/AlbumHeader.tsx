@@ -1,4 +1,8 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Cloud from 'lucide-react-native/icons/cloud';
+import Flag from 'lucide-react-native/icons/flag';
 import Folder from 'lucide-react-native/icons/folder';
+import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ALL_PHOTOS_ID } from '../../library/allPhotos';
 import type { AlbumSummary } from '../../library/types';
@@ -8,7 +12,6 @@ import { useCapabilities } from '../../queries/useDevice';
 import { useRunActions } from '../../queries/useRunActions';
 import { BackedUpCount } from '../../ui/BackedUpCount';
 import { Banner } from '../../ui/Banner';
-import type { Action } from '../../ui/Button';
 import { formatDrivePath } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
 import { getLibraryExclusions } from '../../ui/libraryExclusions';
@@ -19,7 +22,6 @@ import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { useLayout } from '../../ui/useLayout';
 import { FilterChips, getFilteredCount, type ItemFilter } from './FilterChips';
-import { STATUS_BADGES } from './itemLabels';
 
 const MAX_LARGE_TITLE_LENGTH = 24;
 
@@ -54,9 +56,10 @@ function FilterNotice({
 }) {
   const navigation = useRootNavigation();
   const { downloadCloudOriginals } = useRunActions();
-  const notices: Record<typeof filter, { message: string; action?: Action }> = {
-    failed: { message: "These aren't backed up. Tap one to see why." },
+  const notices: Record<typeof filter, ComponentProps<typeof Banner>> = {
+    failed: { icon: CircleAlert, message: 'Tap an item to see why it failed.' },
     cloudOnly: {
+      icon: Cloud,
       message: "These aren't backed up: their originals are only in iCloud.",
       action: {
         label: 'Download originals from iCloud',
@@ -66,6 +69,7 @@ function FilterNotice({
       },
     },
     flagged: {
+      icon: Flag,
       message: 'These left the album. Their copies are still on your drive.',
       action: {
         label: 'Review flagged copies',
@@ -77,7 +81,7 @@ function FilterNotice({
   };
   return (
     <View style={styles.inset}>
-      <Banner icon={STATUS_BADGES[filter].icon} {...notices[filter]} />
+      <Banner {...notices[filter]} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import type { AlbumItemQuery, ItemCounts } from '../../library/types';
 import { formatCount } from '../../ui/format';
 import { Text } from '../../ui/Text';
@@ -25,37 +25,35 @@ export function FilterChips({ counts, selectedFilter, onChange }: FilterChipsPro
     (filter) => filter !== 'cloudOnly' || counts.cloudOnlyCount > 0 || filter === selectedFilter,
   );
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-      <View role="radiogroup" aria-label="Show" style={styles.chips}>
-        {filters.map((filter) => {
-          const isSelected = filter === selectedFilter;
-          return (
-            <Pressable
-              key={filter}
-              role="radio"
-              aria-checked={isSelected}
-              onPress={() => {
-                onChange(filter);
-              }}
-              style={({ pressed }) => [styles.target, pressed && styles.pressed]}
-            >
-              <View style={[styles.chip, { backgroundColor: isSelected ? colors.text : colors.surface }]}>
-                <Text variant="captionStrong" color={isSelected ? 'background' : 'text'}>
-                  {filter === 'all'
-                    ? 'All'
-                    : `${STATUS_BADGES[filter].label} ${formatCount(getFilteredCount(counts, filter))}`}
-                </Text>
-              </View>
-            </Pressable>
-          );
-        })}
-      </View>
-    </ScrollView>
+    <View role="radiogroup" aria-label="Show" style={styles.chips}>
+      {filters.map((filter) => {
+        const isSelected = filter === selectedFilter;
+        return (
+          <Pressable
+            key={filter}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => {
+              onChange(filter);
+            }}
+            style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+          >
+            <View style={[styles.chip, { backgroundColor: isSelected ? colors.text : colors.surface }]}>
+              <Text variant="captionStrong" color={isSelected ? 'background' : 'text'}>
+                {filter === 'all'
+                  ? 'All'
+                  : `${STATUS_BADGES[filter].label} ${formatCount(getFilteredCount(counts, filter))}`}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, paddingHorizontal: spacing.lg },
   target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
   pressed: { opacity: PRESSED_OPACITY },
   chip: {

@@ -16,6 +16,7 @@ import { ListSection, SectionTitle } from '../../ui/ListSection';
 import { PermissionBanner } from '../../ui/PermissionNotice';
 import { ScreenFrame, ScreenTitle, useContentStyle } from '../../ui/Screen';
 import { spacing } from '../../ui/theme';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { ALBUM_ROW_HEIGHT, AlbumRow, AlbumRowPlaceholder } from './AlbumRow';
 import { matchesSearch } from './albumSearch';
 import { SearchField } from './SearchField';
@@ -106,6 +107,8 @@ export function AlbumsScreen() {
     ? formatQuantity(listedAlbums.length, 'result')
     : `My albums · ${formatCount(selectedAlbums.length)} of ${formatCount(userAlbums.length)} selected`;
 
+  useAnnouncement(isSearching ? listTitle : null);
+
   function renderEmptyList() {
     if (albums === undefined) return <AlbumsPlaceholder />;
     if (!isSearching) return <NoAlbums />;
@@ -151,6 +154,7 @@ export function AlbumsScreen() {
         style={styles.list}
         refreshing={isRefreshing}
         onRefresh={onRefresh}
+        automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       />

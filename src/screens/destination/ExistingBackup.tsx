@@ -46,7 +46,7 @@ export function ExistingBackup({ candidate, onContinue, onChooseAnother }: Exist
       <PhotosOnDrive height={illustrationHeight} light="on" />
       <Headline
         title={TITLE}
-        message={`${formatDrivePath(candidate)} is from another phone, or from before a reinstall. Its photos stay either way.`}
+        message={`${formatDrivePath(candidate)} is from another phone, or from before a reinstall. Its photos stay, whichever you choose.`}
       />
       <StepList steps={CASES} />
     </IntroScreen>

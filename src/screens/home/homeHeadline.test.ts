@@ -50,7 +50,7 @@ test('keeps the stored answer while the drive is unplugged', () => {
 test.each<[string, Partial<BackupStatus>]>([
   ['Counting your photos…', { hasScanned: false }],
   ['Checking for new photos…', { isIndexCurrent: false }],
-  ["Couldn't check your photos", { isIndexCurrent: false, scanErrorCode: 'unknown' }],
+  ["Couldn't check photos", { isIndexCurrent: false, scanErrorCode: 'unknown' }],
   ['No albums selected', { selectedAlbumCount: 0, selectedAssetCount: 0, backedUpAssetCount: 0 }],
   ['No photos on this phone', { libraryAssetCount: 0, selectedAssetCount: 0, backedUpAssetCount: 0 }],
   ['Selected albums are empty', { selectedAssetCount: 0, backedUpAssetCount: 0 }],

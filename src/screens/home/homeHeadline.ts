@@ -128,7 +128,7 @@ function getScanFailureHeadline({ status }: HeadlineInput): HomeHeadline | null 
   if (status.scanErrorCode === null) return null;
   return {
     kind: 'problem',
-    title: "Couldn't check your photos",
+    title: "Couldn't check photos",
     detail: 'There may be new ones that are not backed up. Pull down to try again.',
   };
 }

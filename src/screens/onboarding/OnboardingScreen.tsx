@@ -21,7 +21,7 @@ const STEPS: Step[] = [
     description: 'A USB-C drive or SSD. Older phones need a powered adapter.',
   },
   { icon: Folder, title: 'Choose a folder', description: 'Each album becomes an ordinary folder.' },
-  { icon: RefreshCw, title: 'Sync', description: "All of it, then only what's new." },
+  { icon: RefreshCw, title: 'Sync', description: "Originals first, then only what's new." },
 ];
 
 function getTrialNotice(entitlement: Entitlement): string {
