@@ -39,8 +39,7 @@ export interface PhoneRequest {
 export type UserStep =
   | { kind: 'tap'; role: string; name: string }
   | { kind: 'typeText'; name: string; text: string }
-  | { kind: 'waitForText'; text: string }
-  | { kind: 'scrollToText'; text: string };
+  | { kind: 'waitForText'; text: string };
 
 /** An action stays on the server, which runs it by its index. */
 export type SerializedStep = UserStep | { kind: 'action' };

@@ -53,7 +53,6 @@ function findTarget(step: UserStep): HTMLElement | undefined {
     case 'typeText':
       return findControl('input:not([type="checkbox"])', step.name);
     case 'waitForText':
-    case 'scrollToText':
       return findText(step.text);
   }
 }
@@ -79,5 +78,4 @@ export async function playUserStep(step: UserStep): Promise<void> {
   const target = await waitForTarget(step);
   if (step.kind === 'tap') target.click();
   if (step.kind === 'typeText') typeText(target, step.text);
-  if (step.kind === 'scrollToText') target.scrollIntoView({ block: 'center' });
 }

@@ -9,12 +9,6 @@ export function advanceClock({ days = 0, hours = 0 }: { days?: number; hours?: n
   };
 }
 
-export function foregroundApp(): Action {
-  return ({ fakes }) => {
-    fakes.device.enterForeground();
-  };
-}
-
 export function expireBackgroundTask(): Action {
   return ({ fakes }) => {
     fakes.backgroundTask.expireTask();

@@ -1,4 +1,3 @@
-import { rmSync } from 'node:fs';
 import type { FakeVolume } from '../../../fakes/drive/fakeVolume';
 import { corruptFile, findDriveCopies } from '../../server/driveChanges';
 import { FIRST_DRIVE_NAME } from '../../server/volumes';
@@ -25,10 +24,6 @@ export function setFreeSpace(byteCount: number): Action {
   return changeVolume(FIRST_DRIVE_NAME, (volume) => (volume.freeByteCount = byteCount));
 }
 
-export function limitFileSize(byteSize: number): Action {
-  return changeVolume(FIRST_DRIVE_NAME, (volume) => (volume.maxFileByteSize = byteSize));
-}
-
 export function makeReadOnly(): Action {
   return changeVolume(FIRST_DRIVE_NAME, (volume) => (volume.isReadOnly = true));
 }
@@ -44,12 +39,5 @@ export function revokeBookmarks(): Action {
 export function corruptFiles(assetCount: number, albumTitle?: string): Action {
   return (phone) => {
     findDriveCopies(phone, selectAssets(phone, assetCount, albumTitle)).forEach(corruptFile);
-  };
-}
-
-export function deleteDriveFiles(assetCount: number, albumTitle?: string): Action {
-  return (phone) => {
-    for (const hostPath of findDriveCopies(phone, selectAssets(phone, assetCount, albumTitle)))
-      rmSync(hostPath);
   };
 }

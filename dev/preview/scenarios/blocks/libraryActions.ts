@@ -63,15 +63,6 @@ export function makeUnreadable(count: number, albumTitle?: string): Action {
   };
 }
 
-/** Each call gives the assets new content. */
-export function editAssets(count: number, albumTitle?: string): Action {
-  return (phone) => {
-    for (const { id } of selectAssets(phone, count, albumTitle)) {
-      phone.fakes.photoLibrary.editAsset(id, { content: randomUUID() });
-    }
-  };
-}
-
 /** The assets stay in the library. */
 export function removeAlbums(): Action {
   return ({ fakes: { photoLibrary } }) => {

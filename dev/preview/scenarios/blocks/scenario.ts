@@ -32,7 +32,3 @@ export function typeText(fieldName: string, text: string): UserStep {
 export function waitForText(text: string): UserStep {
   return { kind: 'waitForText', text };
 }
-
-export function scrollToText(text: string): UserStep {
-  return { kind: 'scrollToText', text };
-}
