@@ -54,7 +54,12 @@ export function FilterChips({ counts, selectedFilter, onChange }: FilterChipsPro
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, paddingHorizontal: spacing.lg },
-  target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  target: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    paddingVertical: spacing.xs,
+    justifyContent: 'center',
+  },
   pressed: { opacity: PRESSED_OPACITY },
   chip: {
     alignItems: 'center',
