@@ -36,7 +36,7 @@ export function isStored(file: ExportedFile | undefined): file is StoredFile {
   return file?.state === 'done' || file?.state === 'damaged';
 }
 
-export function createItem(albumDirectoryId: number, entry: QueueEntry): ExportedItem {
+function createItem(albumDirectoryId: number, entry: QueueEntry): ExportedItem {
   return {
     albumDirectoryId,
     assetId: entry.assetId,
@@ -61,13 +61,18 @@ export class ItemJob {
   copiedByteCount = 0;
   hasWrittenFile = false;
   wasRepaired = false;
-  private haveFilesChanged = false;
+  readonly item: ExportedItem;
+  /** The item as the database has it; undefined before its first save. */
+  private savedItem?: ExportedItem;
 
   constructor(
     readonly context: PassContext,
     readonly entry: QueueEntry,
-    readonly item: ExportedItem,
-  ) {}
+    storedItem?: ExportedItem,
+  ) {
+    this.item = storedItem ?? createItem(context.tree.album.id, entry);
+    this.savedItem = storedItem && { ...storedItem };
+  }
 
   findFile(kind: ResourceKind | null): ExportedFile | undefined {
     return this.item.files.find((file) => file.kind === kind);
@@ -78,13 +83,11 @@ export class ItemJob {
   }
 
   setFile(file: ExportedFile): void {
-    this.removeFile(file.kind);
-    this.item.files.push(file);
+    this.item.files = [...this.item.files.filter(({ kind }) => kind !== file.kind), file];
   }
 
   removeFile(kind: ResourceKind): void {
     this.item.files = this.item.files.filter((file) => file.kind !== kind);
-    this.haveFilesChanged = true;
   }
 
   /** Records the failure of one file, so that the item's other files are still processed. */
@@ -97,11 +100,13 @@ export class ItemJob {
     }
   }
 
+  /** Writes only what has changed since the last save. */
   async save(transaction: SqlExecutor): Promise<void> {
-    await (this.haveFilesChanged
-      ? saveItemWithFiles(transaction, this.item)
-      : saveItemRow(transaction, this.item));
-    this.haveFilesChanged = false;
+    const { item, savedItem } = this;
+    if (JSON.stringify(item.files) !== JSON.stringify(savedItem?.files ?? []))
+      await saveItemWithFiles(transaction, item);
+    else if (JSON.stringify(item) !== JSON.stringify(savedItem)) await saveItemRow(transaction, item);
+    this.savedItem = { ...item };
   }
 
   /** Commits the files so far. The item does not count as backed up until its result is saved. */
@@ -114,6 +119,7 @@ export class ItemJob {
   async detachStoredCopy(): Promise<void> {
     await detachItem(this.context.database, this.item);
     Object.assign(this.item, createItem(this.item.albumDirectoryId, this.entry));
+    this.savedItem = undefined;
   }
 
   hashSource(resource: Resource): Promise<FileDigest> {

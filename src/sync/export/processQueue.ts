@@ -6,7 +6,7 @@ import { forEachConcurrently, waitForBoth } from '../concurrency';
 import type { RunContext } from '../context';
 import { AlbumTree } from './AlbumTree';
 import type { ErrorSeries } from './ErrorSeries';
-import { createItem, ItemJob, type PassContext } from './ItemJob';
+import { ItemJob, type PassContext } from './ItemJob';
 import { processItem } from './processItem';
 import { ReplacedFiles } from './ReplacedFiles';
 import { listResourcesByAsset } from './resources';
@@ -73,11 +73,7 @@ function processBatch(
   const { control, progress } = context;
   return forEachConcurrently(batch.entries, MAX_CONCURRENT_ITEM_COUNT, async (entry) => {
     control.throwIfCancelled();
-    const job = new ItemJob(
-      context,
-      entry,
-      batch.itemByAssetId.get(entry.assetId) ?? createItem(album.id, entry),
-    );
+    const job = new ItemJob(context, entry, batch.itemByAssetId.get(entry.assetId));
 
     progress.startItem(entry, album.albumId);
     try {
