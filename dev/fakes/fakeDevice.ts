@@ -1,33 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import packageJson from '../../package.json';
-import type { Capabilities, Device } from '../../src/ports/device';
+import {
+  ANDROID_CAPABILITIES,
+  IOS_CAPABILITIES,
+  type Capabilities,
+  type Device,
+} from '../../src/ports/device';
 import { createEmitter, type Unsubscribe } from '../../src/ports/subscription';
 import type { FakePlatform } from './platform';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-
-const CAPABILITIES: Record<FakePlatform, Capabilities> = {
-  ios: {
-    hasLivePhotos: true,
-    hasEditedVersions: true,
-    hasCloudOriginals: true,
-    hasHiddenAlbum: true,
-    hasDesktopEdition: true,
-    supportsApfs: true,
-    canSyncInBackground: false,
-    storeName: 'App Store',
-  },
-  android: {
-    hasLivePhotos: false,
-    hasEditedVersions: false,
-    hasCloudOriginals: false,
-    hasHiddenAlbum: false,
-    hasDesktopEdition: false,
-    supportsApfs: false,
-    canSyncInBackground: true,
-    storeName: 'Google Play',
-  },
-};
+export const DAY_MS = 24 * 60 * 60 * 1000;
 
 export class FakeDevice implements Device {
   readonly capabilities: Capabilities;
@@ -37,7 +19,7 @@ export class FakeDevice implements Device {
   private readonly foregroundEvents = createEmitter();
 
   constructor(platform: FakePlatform) {
-    this.capabilities = { ...CAPABILITIES[platform] };
+    this.capabilities = platform === 'ios' ? IOS_CAPABILITIES : ANDROID_CAPABILITIES;
   }
 
   /** A negative `dayCount` moves the clock back. */

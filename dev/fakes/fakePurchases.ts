@@ -3,9 +3,9 @@ import { AppError } from '../../src/ports/errors';
 import type { Product, ProductId, PurchaseResult, Purchases, StoreStatus } from '../../src/ports/purchases';
 import { createEmitter, type Unsubscribe } from '../../src/ports/subscription';
 import { createUnsettledPromise } from './deferred';
+import { DAY_MS } from './fakeDevice';
 import type { FakePlatform } from './platform';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const DURATIONS_MS: Record<ProductId, number | null> = {
   pro_monthly: 30 * DAY_MS,
   pro_yearly: 365 * DAY_MS,

@@ -1,6 +1,7 @@
 import type { AppStateStatus } from 'react-native';
 import { createNativeEvent, stubMethod } from '../../test/native/nativeStubs';
-import { createDevice, IOS_CAPABILITIES } from './device';
+import { IOS_CAPABILITIES } from '../ports/device';
+import { createDevice } from './device';
 
 function setUpDevice() {
   const appStateChange = createNativeEvent<AppStateStatus>();

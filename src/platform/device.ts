@@ -4,29 +4,6 @@ import * as v from 'valibot';
 import type { Capabilities, Device } from '../ports/device';
 import { awaitNativeCall, createUnsubscribe, parseNativeResult } from './nativeBridge';
 
-export const IOS_CAPABILITIES: Capabilities = {
-  hasLivePhotos: true,
-  hasEditedVersions: true,
-  hasCloudOriginals: true,
-  hasHiddenAlbum: true,
-  hasDesktopEdition: true,
-  supportsApfs: true,
-  // iOS 26 can continue a run in the background, but may refuse or end it at any time.
-  canSyncInBackground: false,
-  storeName: 'App Store',
-};
-
-export const ANDROID_CAPABILITIES: Capabilities = {
-  hasLivePhotos: false,
-  hasEditedVersions: false,
-  hasCloudOriginals: false,
-  hasHiddenAlbum: false,
-  hasDesktopEdition: false,
-  supportsApfs: false,
-  canSyncInBackground: true,
-  storeName: 'Google Play',
-};
-
 interface DeviceDependencies {
   nativeDevice: Pick<NativeDevice, 'generateUuid' | 'getAppVersion'>;
   capabilities: Capabilities;

@@ -14,6 +14,29 @@ export interface Capabilities {
   storeName: 'App Store' | 'Google Play';
 }
 
+export const IOS_CAPABILITIES: Capabilities = {
+  hasLivePhotos: true,
+  hasEditedVersions: true,
+  hasCloudOriginals: true,
+  hasHiddenAlbum: true,
+  hasDesktopEdition: true,
+  supportsApfs: true,
+  // iOS 26 can continue a run in the background, but may refuse or end it at any time.
+  canSyncInBackground: false,
+  storeName: 'App Store',
+};
+
+export const ANDROID_CAPABILITIES: Capabilities = {
+  hasLivePhotos: false,
+  hasEditedVersions: false,
+  hasCloudOriginals: false,
+  hasHiddenAlbum: false,
+  hasDesktopEdition: false,
+  supportsApfs: false,
+  canSyncInBackground: true,
+  storeName: 'Google Play',
+};
+
 export interface Device {
   readonly capabilities: Capabilities;
   /** Epoch milliseconds. */
