@@ -1,5 +1,5 @@
+import type { Spec as NativeDeviceSpec } from 'photo-backup-native/src/NativeDevice';
 import type { AppStateStatus, PermissionsAndroid, PlatformOSType } from 'react-native';
-import type { Spec as NativeDeviceSpec } from '../../modules/photo-backup/src/NativeDevice';
 import type { BackgroundTask, TaskOptions } from '../ports/backgroundTask';
 import { createEmitter } from '../ports/subscription';
 import { createTaskQueue } from '../ports/taskQueue';
