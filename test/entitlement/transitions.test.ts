@@ -8,44 +8,44 @@ describe('trial', () => {
   });
 
   test('keeps its start across a relaunch', async () => {
-    const { advanceDays, createService } = await createTestService();
+    const { advanceClockByDays, createService } = await createTestService();
 
-    await advanceDays(3);
+    await advanceClockByDays(3);
 
     expect(await createService().getEntitlement()).toEqual({ status: 'trial', remainingDayCount: 4 });
   });
 
   test('counts a started day as remaining', async () => {
-    const { service, advanceDays } = await createTestService();
+    const { service, advanceClockByDays } = await createTestService();
 
-    await advanceDays(6.75);
+    await advanceClockByDays(6.75);
 
     expect(await service.getEntitlement()).toEqual({ status: 'trial', remainingDayCount: 1 });
   });
 
   test('becomes free after exactly 7 days', async () => {
-    const { service, advanceDays } = await createTestService();
+    const { service, advanceClockByDays } = await createTestService();
 
-    await advanceDays(7);
+    await advanceClockByDays(7);
 
     expect(await service.getEntitlement()).toEqual({ status: 'free', isGraceExpired: false });
   });
 
   test('does not return when the clock is moved back', async () => {
-    const { service, advanceDays } = await createTestService();
-    await advanceDays(8);
+    const { service, advanceClockByDays } = await createTestService();
+    await advanceClockByDays(8);
 
-    await advanceDays(-8);
+    await advanceClockByDays(-8);
 
     expect(await service.getEntitlement()).toMatchObject({ status: 'free' });
   });
 
   test('keeps running after the clock is moved back', async () => {
-    const { service, advanceDays } = await createTestService();
-    await advanceDays(5);
-    await advanceDays(-365);
+    const { service, advanceClockByDays } = await createTestService();
+    await advanceClockByDays(5);
+    await advanceClockByDays(-365);
 
-    await advanceDays(2);
+    await advanceClockByDays(2);
 
     expect(await service.getEntitlement()).toMatchObject({ status: 'free' });
   });
@@ -63,8 +63,8 @@ describe('Pro', () => {
   });
 
   test('continues past expiresAt while the store reports active', async () => {
-    const { service, advanceDays } = await createProTestService();
-    await advanceDays(200);
+    const { service, advanceClockByDays } = await createProTestService();
+    await advanceClockByDays(200);
 
     await service.refreshEntitlement();
 
@@ -81,9 +81,9 @@ describe('Pro', () => {
   });
 
   test('returns to the trial after a refund within the first 7 days', async () => {
-    const { service, store, advanceDays } = await createTestService();
+    const { service, store, advanceClockByDays } = await createTestService();
     await service.purchaseProduct('pro_lifetime');
-    await advanceDays(2);
+    await advanceClockByDays(2);
     store.setStatus({ status: 'inactive' });
 
     await service.refreshEntitlement();
@@ -92,9 +92,9 @@ describe('Pro', () => {
   });
 
   test('returns when the store answers after the clock was far ahead', async () => {
-    const { service, advanceDays } = await createProTestService();
-    await advanceDays(3650);
-    await advanceDays(-3650);
+    const { service, advanceClockByDays } = await createProTestService();
+    await advanceClockByDays(3650);
+    await advanceClockByDays(-3650);
 
     await service.refreshEntitlement();
 
@@ -107,9 +107,9 @@ describe('offline grace', () => {
     { dayCount: 6.75, expected: { status: 'pro' } },
     { dayCount: 7, expected: { status: 'free', isGraceExpired: true } },
   ])('gives $expected.status after $dayCount days without an answer', async ({ dayCount, expected }) => {
-    const { service, store, advanceDays } = await createProTestService();
+    const { service, store, advanceClockByDays } = await createProTestService();
     store.connection = 'unreachable';
-    await advanceDays(dayCount);
+    await advanceClockByDays(dayCount);
 
     await service.refreshEntitlement();
 
@@ -117,11 +117,11 @@ describe('offline grace', () => {
   });
 
   test('is not extended by moving the clock back', async () => {
-    const { service, advanceDays } = await createProTestService();
-    await advanceDays(5);
-    await advanceDays(-5);
+    const { service, advanceClockByDays } = await createProTestService();
+    await advanceClockByDays(5);
+    await advanceClockByDays(-5);
 
-    await advanceDays(2);
+    await advanceClockByDays(2);
 
     expect(await service.getEntitlement()).toMatchObject({ status: 'free' });
   });
@@ -138,11 +138,11 @@ describe('legacy', () => {
   });
 
   test('never lapses', async () => {
-    const { service, store, advanceDays } = await createTestService();
+    const { service, store, advanceClockByDays } = await createTestService();
     store.originalAppVersion = '1.4';
     await service.refreshEntitlement();
     store.originalAppVersion = null;
-    await advanceDays(3650);
+    await advanceClockByDays(3650);
 
     await service.refreshEntitlement();
 
@@ -168,24 +168,24 @@ describe('requireUnlocked', () => {
   });
 
   test('rejects after the trial without waiting for the store', async () => {
-    const { service, store, advanceDays } = await createTestService();
+    const { service, store, advanceClockByDays } = await createTestService();
     store.connection = 'unresponsive';
-    await advanceDays(8);
+    await advanceClockByDays(8);
 
     await expect(service.requireUnlocked()).rejects.toMatchObject({ code: 'entitlementRequired' });
   });
 
   test('asks the store before it refuses a subscriber whose grace has expired', async () => {
-    const { service, advanceDays } = await createProTestService();
-    await advanceDays(30);
+    const { service, advanceClockByDays } = await createProTestService();
+    await advanceClockByDays(30);
 
     await expect(service.requireUnlocked()).resolves.toBeUndefined();
   });
 
   test('rejects when the grace has expired and the store is unreachable', async () => {
-    const { service, store, advanceDays } = await createProTestService();
+    const { service, store, advanceClockByDays } = await createProTestService();
     store.connection = 'unreachable';
-    await advanceDays(30);
+    await advanceClockByDays(30);
 
     await expect(service.requireUnlocked()).rejects.toMatchObject({ code: 'entitlementRequired' });
   });

@@ -20,27 +20,27 @@ interface PreviewServer {
 
 /** Gives each client of Vite's WebSocket a `PageConnection`, and routes its messages there. */
 function acceptPages({ ws }: ViteDevServer, registry: PhoneRegistry): void {
-  const inboxes = new WeakMap<WebSocketClient, EventEmitter>();
+  const messageEmitters = new WeakMap<WebSocketClient, EventEmitter>();
 
-  function createInbox(client: WebSocketClient): EventEmitter {
-    const inbox = new EventEmitter();
+  function createMessageEmitter(client: WebSocketClient): EventEmitter {
+    const messageEmitter = new EventEmitter();
     const connection = new PageConnection(
       {
         send: (channelName, message) => {
           client.send(channelName, message);
         },
-        on: (channelName, listener) => inbox.on(channelName, listener),
+        on: (channelName, listener) => messageEmitter.on(channelName, listener),
       },
       registry,
     );
     client.socket.on('close', () => void connection.close());
-    inboxes.set(client, inbox);
-    return inbox;
+    messageEmitters.set(client, messageEmitter);
+    return messageEmitter;
   }
 
   for (const channelName of CHANNEL_NAMES) {
     ws.on(channelName, (message: unknown, client: WebSocketClient) => {
-      (inboxes.get(client) ?? createInbox(client)).emit(channelName, message);
+      (messageEmitters.get(client) ?? createMessageEmitter(client)).emit(channelName, message);
     });
   }
 }
