@@ -12,6 +12,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: Platform.select({ native: 0, default: spacing.lg }),
+    paddingHorizontal: Platform.select({ ios: spacing.sm, android: 0, default: spacing.lg }),
   },
 });

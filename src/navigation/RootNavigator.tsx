@@ -51,6 +51,8 @@ export function RootNavigator() {
           title: '',
           // An empty title would still be a heading to screen readers.
           headerTitle: () => null,
+          // Android hides the back arrow beside a custom title that renders nothing.
+          headerBackVisible: true,
           headerBackButtonDisplayMode: 'minimal',
           headerShadowVisible: false,
           headerStyle: { backgroundColor: colors.background },

@@ -32,6 +32,8 @@ export function TabNavigator() {
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
+        // The bar has a fixed height, which clips scaled labels.
+        tabBarAllowFontScaling: false,
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.secondaryText,
         ...(isWide ? sidebarOptions : { tabBarLabelStyle: styles.tabLabel }),

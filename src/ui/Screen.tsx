@@ -1,5 +1,13 @@
 import type { ReactNode } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from './Text';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, spacing, useColors } from './theme';
@@ -31,6 +39,11 @@ export function ScreenFrame({
     paddingLeft: hasSidebar ? 0 : insets.left,
     paddingRight: insets.right,
   };
+  // The iOS inset includes a margin. Android's is exactly the height of the navigation bar.
+  const footerPadding = Platform.select({
+    android: insets.bottom + spacing.lg,
+    default: Math.max(insets.bottom, spacing.lg),
+  });
   return (
     <View style={[styles.frame, frameStyle]}>
       {children}
@@ -39,10 +52,7 @@ export function ScreenFrame({
           alwaysBounceVertical={false}
           scrollsToTop={false}
           style={styles.footerFrame}
-          contentContainerStyle={[
-            styles.footer,
-            { maxWidth: maxContentWidth, paddingBottom: Math.max(insets.bottom, spacing.lg) },
-          ]}
+          contentContainerStyle={[styles.footer, { maxWidth: maxContentWidth, paddingBottom: footerPadding }]}
         >
           {footer}
         </ScrollView>

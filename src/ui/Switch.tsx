@@ -1,4 +1,4 @@
-import { Switch as NativeSwitch } from 'react-native';
+import { Switch as NativeSwitch, StyleSheet } from 'react-native';
 import { ListRow } from './ListRow';
 import { useColors } from './theme';
 
@@ -20,6 +20,7 @@ export function Switch({ label, isOn, onChange, isDisabled }: SwitchProps) {
       disabled={isDisabled}
       trackColor={{ false: colors.switchTrack, true: colors.accentFill }}
       thumbColor={colors.onFill}
+      style={styles.switch}
     />
   );
 }
@@ -32,3 +33,8 @@ interface SwitchRowProps extends Omit<SwitchProps, 'label'> {
 export function SwitchRow({ title, subtitle, ...switchProps }: SwitchRowProps) {
   return <ListRow title={title} subtitle={subtitle} control={<Switch label={title} {...switchProps} />} />;
 }
+
+const styles = StyleSheet.create({
+  // React Native aligns the iOS switch to the start of its parent.
+  switch: { alignSelf: 'center' },
+});

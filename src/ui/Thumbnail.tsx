@@ -15,14 +15,7 @@ interface ThumbnailProps extends ThumbnailSource {
 }
 
 /** The asset's picture, else that of its file on the drive, else a neutral icon. Decorative. */
-export function Thumbnail({
-  assetId,
-  relativePath,
-  size,
-  radius = radii.cover,
-
-  style,
-}: ThumbnailProps) {
+export function Thumbnail({ assetId, relativePath, size, radius = radii.cover, style }: ThumbnailProps) {
   const colors = useColors();
   const pixelSize = Math.ceil((size * PixelRatio.get()) / PIXEL_SIZE_STEP) * PIXEL_SIZE_STEP;
   const uri = useThumbnailUri({ assetId, relativePath }, pixelSize);
@@ -30,12 +23,7 @@ export function Thumbnail({
   return (
     <View aria-hidden style={[styles.frame, shape, { backgroundColor: colors.separator }, style]}>
       {typeof uri === 'string' && (
-        <Image
-          source={{ uri }}
-
-          accessibilityIgnoresInvertColors
-          style={StyleSheet.absoluteFill}
-        />
+        <Image source={{ uri }} accessibilityIgnoresInvertColors style={StyleSheet.absoluteFill} />
       )}
       {uri === null && <Icon icon={ImageIcon} size={Math.min(size * 0.4, 32)} strokeWidth={1.6} />}
     </View>

@@ -52,6 +52,8 @@ function useSelectionSwitch({ id, isEnabled }: AlbumSummary): void {
   const setAlbumSelection = useSetAlbumSelection();
   useLayoutEffect(() => {
     navigation.setOptions({
+      // iOS 26 would put the label and the switch in one glass capsule.
+      headerRightBackgroundVisible: false,
       headerRight: () => (
         <HeaderItem>
           <Text aria-hidden color="secondaryText" maxFontSizeMultiplier={1.3}>
