@@ -11,6 +11,8 @@ import { radii, shadows, spacing, tones, useColors, type Tone } from './theme';
 
 const TITLE_DURATION_MS = 3500;
 const MESSAGE_DURATION_MS = 6000;
+// Above the tab bar or a footer button, so that a toast covers neither them nor the title.
+const FOOTER_CLEARANCE = 88;
 
 const TONE_ICONS: Record<Tone, IconComponent> = {
   neutral: Info,
@@ -74,7 +76,8 @@ export function ToastHost() {
   return (
     <Toast
       config={toastConfig}
-      topOffset={insets.top + spacing.sm}
+      position="bottom"
+      bottomOffset={insets.bottom + FOOTER_CLEARANCE}
       animationConfig={{ type: 'timing', duration: 200 }}
     />
   );

@@ -70,6 +70,16 @@ test('a hidden sync continues and ends with a toast', async () => {
   expect(app.files.listFiles()).toHaveLength(10);
 });
 
+test('the toast does not call a sync with a failure complete', async () => {
+  const { app, release } = await startHeldSync();
+  app.fakes.photoLibrary.reader.failNextRead('IMG_0001', 'photo');
+  await pressButton('Hide');
+
+  release();
+
+  expect(await screen.findByText('Sync needs attention')).toBeOnTheScreen();
+});
+
 test('the end of the trial does not stop a sync in progress', async () => {
   const { app, release } = await startHeldSync();
   app.fakes.device.advanceClockByDays(8);
@@ -80,12 +90,29 @@ test('the end of the trial does not stop a sync in progress', async () => {
   expect(await screen.findByRole('heading', { name: '10 items backed up' })).toBeOnTheScreen();
 });
 
-test('an unplug shows a toast, and plugging in again is acknowledged', async () => {
+test('no toast repeats the result of a sync that was on screen', async () => {
+  const { release } = await startHeldSync();
+
+  release();
+
+  await screen.findByRole('heading', { name: '10 items backed up' });
+  expect(screen.queryByText('Sync complete')).not.toBeOnTheScreen();
+});
+
+test('an unplug during a hidden sync shows a toast', async () => {
   const { app, release } = await startHeldSync();
+  await pressButton('Hide');
 
   app.volume.unplug();
   release();
+
   expect(await screen.findByText('Drive disconnected')).toBeOnTheScreen();
+});
+
+test('plugging in again after an unplug is acknowledged', async () => {
+  const { app, release } = await startHeldSync();
+  app.volume.unplug();
+  release();
   await screen.findByText('Waiting for USB DRIVE');
 
   app.volume.plug();

@@ -1,3 +1,5 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { useCallback, useContext } from 'react';
 import { useRunEndListener } from '../../queries/useRunEndListener';
 import type { SyncRun } from '../../sync/types';
 import { showToast } from '../../ui/toast';
@@ -18,8 +20,16 @@ function showRunToast(run: SyncRun): void {
   }
 }
 
-/** Reports the end of a run on whichever screen is open. */
+/** Reports the end of a run on whichever screen is open, except Sync Progress, which says it in full. */
 export function SyncToasts() {
-  useRunEndListener(showRunToast);
+  const navigation = useContext(NavigationContainerRefContext);
+  useRunEndListener(
+    useCallback(
+      (run) => {
+        if (navigation?.getCurrentRoute()?.name !== 'SyncProgress') showRunToast(run);
+      },
+      [navigation],
+    ),
+  );
   return null;
 }
