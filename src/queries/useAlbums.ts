@@ -1,4 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { ALL_PHOTOS_ID } from '../library/allPhotos';
 import type { AlbumItem, AlbumItemQuery, AlbumSummary, ItemDetail } from '../library/types';
 import { useApplication } from './ApplicationProvider';
 
@@ -7,6 +8,11 @@ const ALBUMS_KEY = ['albums'];
 /** All Photos first. Undefined while loading. */
 export function useAlbums(): AlbumSummary[] | undefined {
   return useQuery({ queryKey: ALBUMS_KEY, queryFn: useApplication().listAlbums }).data;
+}
+
+/** Undefined while loading. */
+export function useAllPhotosAlbum(): AlbumSummary | undefined {
+  return useAlbums()?.find(({ id }) => id === ALL_PHOTOS_ID);
 }
 
 interface AlbumSelection {

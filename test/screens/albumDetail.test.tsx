@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import type { PortInterceptor } from '../../dev/fakes/appProcess';
+import { ALL_PHOTOS_ID } from '../../src/library/allPhotos';
 import { createLivePhoto, createPhoto, createPhotos } from '../support/assets';
 import type { TestApp } from '../support/testApp';
 import { openAlbum } from './flows';
@@ -129,6 +130,34 @@ describe('item sheet', () => {
     expect(await screen.findByText('IMG_1.HEIC')).toBeOnTheScreen();
     expect(screen.getByText('IMG_1.MOV')).toBeOnTheScreen();
     expect(screen.getByText('USB DRIVE/Trip/')).toBeOnTheScreen();
+  });
+
+  test('shows the copy in All Photos of an item that its album has not copied', async () => {
+    const app = await createOnboardedApp({
+      albums: { Trip: createPhotos(1) },
+      selectedAlbumIds: [ALL_PHOTOS_ID],
+    });
+    await app.runSync();
+    await renderAlbum(app, 'Trip');
+
+    await pressButton(/^Photo,.*Pending$/);
+
+    expect(await screen.findByText('Backed up in All Photos')).toBeOnTheScreen();
+    expect(screen.getByText('USB DRIVE/All Photos/2024/06/')).toBeOnTheScreen();
+  });
+
+  test('says that a flagged copy is damaged', async () => {
+    const app = await createOnboardedApp({ albums: { Trip: createPhotos(2) } });
+    await app.runSync();
+    app.files.corruptFile('Trip/IMG_0001.HEIC');
+    app.fakes.photoLibrary.removeAssets(['IMG_0001']);
+    await app.runSync();
+    await app.runSync({ kind: 'driveCheck' });
+    await renderAlbum(app, 'Trip');
+
+    await pressButton(/^Photo,.*Flagged$/);
+
+    expect(await screen.findByText(/its copy on your drive is missing or damaged/)).toBeOnTheScreen();
   });
 
   test('says why an item failed', async () => {

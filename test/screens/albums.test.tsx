@@ -26,6 +26,33 @@ test('shows how many items of each album are backed up', async () => {
   expect(await screen.findByText('3 / 4 backed up')).toBeOnTheScreen();
 });
 
+describe('an unselected album', () => {
+  test('is backed up in All Photos once that is complete', async () => {
+    const app = await createOnboardedApp({ albums: ALBUMS, selectedAlbumIds: [ALL_PHOTOS_ID] });
+    await app.runSync();
+
+    await openAlbums(app);
+
+    expect(await screen.findByText('3 backed up in All Photos')).toBeOnTheScreen();
+  });
+
+  test('is not called backed up while All Photos has a pending item', async () => {
+    const app = await createOnboardedApp({ albums: ALBUMS, selectedAlbumIds: [ALL_PHOTOS_ID] });
+    await app.runSync();
+    app.fakes.photoLibrary.addAssets([createPhoto('NEW')], 'Crète');
+
+    await openAlbums(app);
+
+    expect(await screen.findByText('4 items · part of All Photos')).toBeOnTheScreen();
+  });
+
+  test('shows its own count when All Photos is not selected', async () => {
+    await openAlbums(await createOnboardedApp({ albums: ALBUMS, selectedAlbumIds: [] }));
+
+    expect(await screen.findByText('0 / 3 backed up')).toBeOnTheScreen();
+  });
+});
+
 test('a switch changes what Home counts', async () => {
   await openAlbums(await createOnboardedApp({ albums: ALBUMS }));
 

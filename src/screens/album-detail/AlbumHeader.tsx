@@ -7,10 +7,11 @@ import { StyleSheet, View } from 'react-native';
 import { ALL_PHOTOS_ID } from '../../library/allPhotos';
 import type { AlbumSummary } from '../../library/types';
 import { useRootNavigation } from '../../navigation/routes';
+import { useAllPhotosAlbum } from '../../queries/useAlbums';
 import { useActiveDestination } from '../../queries/useDestinations';
 import { useCapabilities } from '../../queries/useDevice';
 import { useRunActions } from '../../queries/useRunActions';
-import { BackedUpCount } from '../../ui/BackedUpCount';
+import { BackedUpCount, isCoveredByAllPhotos } from '../../ui/BackedUpCount';
 import { Banner } from '../../ui/Banner';
 import { formatDrivePath } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
@@ -30,9 +31,14 @@ function ExportPath({ album }: { album: AlbumSummary }) {
   const exclusions = getLibraryExclusions(useCapabilities());
   const isAllPhotos = album.id === ALL_PHOTOS_ID;
   const relativePath = isAllPhotos ? `${album.directoryName}/YYYY/MM/` : `${album.directoryName}/`;
+  const allPhotos = useAllPhotosAlbum();
+  const pendingNote =
+    allPhotos && isCoveredByAllPhotos(album, allPhotos)
+      ? "Pending means not in this album's own folder."
+      : undefined;
 
   return (
-    <ListSection footnote={isAllPhotos ? exclusions : undefined}>
+    <ListSection footnote={isAllPhotos ? exclusions : pendingNote}>
       <ListRow
         title="Export path"
         titleVariant="caption"
@@ -106,7 +112,7 @@ export function AlbumHeader({ album, filter, onFilterChange }: AlbumHeaderProps)
             >
               {album.title}
             </Text>
-            <BackedUpCount counts={album} variant="body" />
+            <BackedUpCount album={album} variant="body" />
           </View>
           <View style={isWide && styles.column}>
             <ExportPath album={album} />

@@ -3,6 +3,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import Folder from 'lucide-react-native/icons/folder';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { StyleSheet } from 'react-native';
+import { ALL_PHOTOS_ID } from '../../library/allPhotos';
 import type { ItemDetail, ItemFile } from '../../library/types';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useDismissButton } from '../../navigation/useDismissButton';
@@ -38,6 +39,8 @@ function getStatusExplanation(item: ItemDetail, capabilities: Capabilities): str
     case 'cloudOnly':
       return getErrorMessage(item.errorCode ?? 'cloudOnly', capabilities);
     case 'flagged':
+      if (item.files.some(({ isDamaged }) => isDamaged))
+        return 'It left this album, and its copy on your drive is missing or damaged.';
       return item.isOnPhone
         ? 'It left this album, and is still on your phone.'
         : 'No longer on your phone. The copy on your drive may be the only one.';
@@ -87,6 +90,8 @@ function ItemContent({ item, previewHeight }: { item: ItemDetail; previewHeight:
   const currentTime = useCurrentTime();
   const { assetId, isOnPhone, relativePath, creationDate, mediaType, durationMs, files } = item;
   const { label, icon, tone } = STATUS_BADGES[item.status];
+  const allPhotosItem = useItemDetail(ALL_PHOTOS_ID, assetId);
+  const isOnlyInAllPhotos = item.status === 'pending' && allPhotosItem?.status === 'backedUp';
   return (
     <>
       <Thumbnail
@@ -97,6 +102,13 @@ function ItemContent({ item, previewHeight }: { item: ItemDetail; previewHeight:
         style={styles.preview}
       />
       <ListSection>
+        {isOnlyInAllPhotos && (
+          <ListRow
+            title="Backed up in All Photos"
+            titleVariant="headline"
+            leading={<IconTile icon={STATUS_BADGES.backedUp.icon} tone="success" />}
+          />
+        )}
         <ListRow
           title={label}
           titleVariant="headline"
@@ -120,7 +132,7 @@ function ItemContent({ item, previewHeight }: { item: ItemDetail; previewHeight:
           />
         )}
       </ListSection>
-      <FileList files={files} />
+      <FileList files={isOnlyInAllPhotos && files.length === 0 ? allPhotosItem.files : files} />
     </>
   );
 }

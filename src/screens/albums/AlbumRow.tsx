@@ -44,7 +44,7 @@ export function AlbumRow({ album }: { album: AlbumSummary }) {
       }}
     >
       <View style={styles.counts}>
-        <BackedUpCount counts={album} variant="caption" />
+        <BackedUpCount album={album} variant="caption" />
         {failedCount > 0 && (
           <Text variant="captionStrong" color="danger">
             {formatCount(failedCount)} failed

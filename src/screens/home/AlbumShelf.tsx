@@ -27,7 +27,7 @@ function AlbumCover({ album }: { album: AlbumSummary }) {
           {album.title}
         </Text>
         {album.isEnabled ? (
-          <BackedUpCount counts={album} variant="caption" />
+          <BackedUpCount album={album} variant="caption" />
         ) : (
           <Text variant="caption" color="secondaryText">
             {formatQuantity(album.itemCount, 'item')}
