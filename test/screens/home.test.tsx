@@ -89,6 +89,15 @@ describe('runs', () => {
     );
   });
 
+  test('names the album when the last sync covered only one', async () => {
+    const app = await createOnboardedApp({ albums: { Trip: createPhotos(3) } });
+    await app.runSync({ albumId: 'Trip' });
+
+    await renderApp(app);
+
+    expect(await screen.findByText('Last sync · Trip')).toBeOnTheScreen();
+  });
+
   test('shows a run that was hidden', async () => {
     const app = await createOnboardedApp({ albums: { Trip: createPhotos(3) } });
     app.fakes.photoLibrary.reader.holdAfterReads(1);

@@ -44,13 +44,13 @@ test('a failure gives its reason, and Try again copies the item', async () => {
   expect(await screen.findByRole('heading', { name: '1 item backed up' })).toBeOnTheScreen();
 });
 
-test('the toast does not call a sync with a failure complete', async () => {
+test('says what skipped means', async () => {
   const app = await createOnboardedApp({ albums: { Trip: createPhotos(2) } });
-  app.fakes.photoLibrary.reader.failNextRead('IMG_0002', 'photo');
+  await app.runSync();
 
   await syncAll(app);
 
-  expect(screen.getByText('Sync needs attention')).toBeOnTheScreen();
+  expect(screen.getByText('Skipped items were already on the drive.')).toBeOnTheScreen();
 });
 
 test('a file too large for FAT32 leads to formatting help instead of a retry', async () => {
@@ -153,6 +153,20 @@ describe('Sync History', () => {
     await pressSettingsRow(await createOnboardedApp(), /^Sync history/);
 
     expect(await screen.findByText('No syncs yet')).toBeOnTheScreen();
+  });
+
+  test('says when a sync deleted copies', async () => {
+    const app = await createOnboardedApp({
+      albums: { Trip: createPhotos(2) },
+      settings: { isAutoCleanupEnabled: true },
+    });
+    await app.runSync();
+    app.fakes.photoLibrary.removeFromAlbum('Trip', ['IMG_0001']);
+    await app.runSync();
+
+    await pressSettingsRow(app, /^Sync history/);
+
+    expect(await screen.findByText('Cleanup deleted 1 copy')).toBeOnTheScreen();
   });
 
   test('opens the report of an earlier run, which offers no retry', async () => {

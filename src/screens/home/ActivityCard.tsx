@@ -18,6 +18,7 @@ import { spacing } from '../../ui/theme';
 function LastSync({ run }: { run: SyncRun }) {
   const navigation = useRootNavigation();
   const currentTime = useCurrentTime();
+  const title = run.state === 'completed' ? 'Last sync' : 'Last sync, unfinished';
   return (
     <CardButton
       onPress={() => {
@@ -26,8 +27,8 @@ function LastSync({ run }: { run: SyncRun }) {
     >
       <View style={styles.titleRow}>
         <View style={styles.titles}>
-          <Text variant="bodyStrong">
-            {run.state === 'completed' ? 'Last sync' : 'Last sync, unfinished'}
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {run.albumTitle === null ? title : `${title} · ${run.albumTitle}`}
           </Text>
           <Text variant="caption" color="secondaryText">
             {formatDateTime(run.endedAt ?? run.startedAt, currentTime)}

@@ -66,7 +66,7 @@ function BackupOverview(props: BackupProps) {
         {isIdle && <Notices status={status} runs={runs} />}
         <DestinationCard destination={destination} backedUpByteCount={status.backedUpByteCount} />
         <ActivityCard status={status} runs={runs} />
-        {runs.length === 0 && <SelectionCard />}
+        {(runs.length === 0 || isWide) && <SelectionCard />}
       </View>
     </View>
   );

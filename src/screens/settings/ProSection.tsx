@@ -38,7 +38,7 @@ function describePlan(entitlement: Entitlement): { title: string; subtitle: stri
       return { title: 'Unlocked forever', subtitle: 'Thank you for buying the app before it became free.' };
     case 'free':
       return entitlement.isGraceExpired
-        ? { title: 'Pro needs confirming', subtitle: 'Connect to the internet and tap Restore Purchases.' }
+        ? { title: 'Pro needs confirming', subtitle: 'Go online and tap Restore Purchases.' }
         : { title: 'Free plan', subtitle: 'Backing up needs Pro' };
   }
 }

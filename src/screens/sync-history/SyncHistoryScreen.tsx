@@ -6,7 +6,7 @@ import { useRuns } from '../../queries/useRuns';
 import type { SyncRun } from '../../sync/types';
 import { CardRow } from '../../ui/CardRow';
 import { EmptyState } from '../../ui/EmptyState';
-import { formatDateTime } from '../../ui/format';
+import { formatDateTime, formatQuantity } from '../../ui/format';
 import { IconTile } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { Screen, ScreenFrame, ScreenTitle, useContentStyle } from '../../ui/Screen';
@@ -30,7 +30,13 @@ function RunRow({ run }: { run: SyncRun }) {
         if (run.state === 'scanning' || run.state === 'copying') navigation.navigate('SyncProgress');
         else navigation.navigate('SyncReport', { runId: run.id });
       }}
-    />
+    >
+      {run.deletedCount > 0 && (
+        <Text variant="caption" color="secondaryText">
+          {`Cleanup deleted ${formatQuantity(run.deletedCount, 'copy', 'copies')}`}
+        </Text>
+      )}
+    </ListRow>
   );
 }
 

@@ -43,7 +43,7 @@ function FailureGroup({ errorCode, failures }: { errorCode: ErrorCode; failures:
     <ListSection>
       {!isSingle && (
         <ListRow
-          title={`${formatCount(failures.length)} items`}
+          title={`${formatCount(failures.length)} items with the same problem`}
           titleVariant="bodyStrong"
           subtitle={reason}
         />

@@ -3,6 +3,7 @@ import type { Capabilities } from '../../ports/device';
 import type { RunReport, SyncRun } from '../../sync/types';
 import { Card } from '../../ui/Card';
 import { getErrorMessage } from '../../ui/errorMessages';
+import { Footnote } from '../../ui/Footnote';
 import { formatBytes, formatDuration, formatQuantity } from '../../ui/format';
 import { IconDisc } from '../../ui/Icon';
 import { DriveIllustration } from '../../ui/illustrations/DriveIllustration';
@@ -81,6 +82,9 @@ export function ReportSummary({ report: { run, previewAssetIds }, isSafeToUnplug
       <Card>
         <StatRow stats={getStats(run)} />
       </Card>
+      {run.kind === 'sync' && run.state === 'completed' && run.skippedCount > 0 && (
+        <Footnote>Skipped items were already on the drive.</Footnote>
+      )}
     </>
   );
 }
