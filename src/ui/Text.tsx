@@ -25,6 +25,9 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      // Both avoid a last line of one word.
+      lineBreakStrategyIOS="push-out"
+      textBreakStrategy={align === 'center' ? 'balanced' : 'highQuality'}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

@@ -36,6 +36,8 @@
   /* Inter replaces the phone's system font. */
   font-family: 'Inter Variable', sans-serif !important;
   -webkit-font-smoothing: antialiased;
+  /* Approximates the line break strategies that react-native-web ignores. */
+  text-wrap-style: pretty;
   scrollbar-width: none;
 }
 
