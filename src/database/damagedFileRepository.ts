@@ -11,15 +11,25 @@ export function listDamagedPathKeys(executor: SqlExecutor, destinationId: string
   );
 }
 
-export async function saveUntrackedFileState(
+export async function insertDamagedFile(
   executor: SqlExecutor,
   destinationId: string,
-  file: { pathKey: string; isDamaged: boolean },
+  pathKey: string,
+): Promise<void> {
+  await executor.executeSql('INSERT OR IGNORE INTO damaged_untracked_files VALUES (?, ?)', [
+    destinationId,
+    pathKey,
+  ]);
+}
+
+/** After a complete drive check: the others are intact again, tracked or gone. */
+export async function deleteOtherDamagedFiles(
+  executor: SqlExecutor,
+  destinationId: string,
+  pathKeys: string[],
 ): Promise<void> {
   await executor.executeSql(
-    file.isDamaged
-      ? 'INSERT OR IGNORE INTO damaged_untracked_files VALUES (?, ?)'
-      : 'DELETE FROM damaged_untracked_files WHERE destination_id = ? AND path_key = ?',
-    [destinationId, file.pathKey],
+    'DELETE FROM damaged_untracked_files WHERE destination_id = ? AND path_key NOT IN (SELECT value FROM json_each(?))',
+    [destinationId, JSON.stringify(pathKeys)],
   );
 }

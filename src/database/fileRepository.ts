@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type { DirectoryEntry } from '../ports/drive';
+import { forEachInSlices } from '../ports/forEachInSlices';
 import { createJsonColumnSchema, selectRow, selectRows, selectValue, type SqlExecutor } from './database';
 
 const NamesSchema = createJsonColumnSchema(v.array(v.string()));
@@ -46,30 +47,33 @@ export function listOrphanFiles(executor: SqlExecutor, directoryId: number): Pro
  * Returns the item id of each stored file that the listing lacks with exactly that name and size.
  * SQLite does the comparison, so that an unchanged directory costs JavaScript no row.
  */
-export function listItemIdsOfMismatchedFiles(
+export async function listItemIdsOfMismatchedFiles(
   executor: SqlExecutor,
   directoryId: number,
   entries: DirectoryEntry[],
 ): Promise<number[]> {
+  const listedFiles: string[] = [];
+  await forEachInSlices(entries, ({ name, byteSize }) => listedFiles.push(`${name}/${byteSize}`));
   return selectValue(
     executor,
     createJsonColumnSchema(v.array(v.number())),
     `SELECT json_group_array(item_id) AS value FROM stored_files
      WHERE directory_id = ? AND file_name || '/' || byte_size NOT IN (SELECT value FROM json_each(?))`,
-    [directoryId, JSON.stringify(entries.map((entry) => `${entry.name}/${entry.byteSize}`))],
+    [directoryId, JSON.stringify(listedFiles)],
   );
 }
 
-/** Maps file names to hashes. */
-export async function listStoredHashes(
+/** The directory's stored files as a checksum list. */
+export function getStoredChecksumText(
   executor: SqlExecutor,
-  directoryId: number,
-): Promise<Map<string, string>> {
-  const pairs = await selectValue(
+  directory: { id: number; relativePath: string },
+): Promise<string> {
+  return selectValue(
     executor,
-    createJsonColumnSchema(v.array(v.tuple([v.string(), v.string()]))),
-    'SELECT json_group_array(json_array(file_name, content_hash)) AS value FROM stored_files WHERE directory_id = ?',
-    [directoryId],
+    v.string(),
+    `SELECT coalesce(group_concat(content_hash || '  ' || ? || '/' || file_name || char(10), '' ORDER BY file_name), '')
+       AS value
+     FROM stored_files WHERE directory_id = ?`,
+    [directory.relativePath, directory.id],
   );
-  return new Map(pairs);
 }

@@ -16,6 +16,7 @@ const TotalsSchema = v.object({
   selectedAssetCount: v.number(),
   flaggedItemCount: v.number(),
   flaggedOffPhoneItemCount: v.number(),
+  damagedCopyCount: v.number(),
   backedUpByteCount: v.number(),
 });
 
@@ -57,6 +58,12 @@ function getTotals(executor: SqlExecutor): Promise<v.InferOutput<typeof TotalsSc
           WHERE album_id IN (SELECT id FROM albums WHERE is_enabled))) AS selectedAssetCount,
        (SELECT count(*) FROM flagged_items) AS flaggedItemCount,
        (SELECT count(*) FROM flagged_items WHERE NOT is_on_phone) AS flaggedOffPhoneItemCount,
+       (SELECT count(*) FROM exported_items
+        WHERE id IN (SELECT item_id FROM exported_files WHERE state = 'damaged')
+          AND +album_directory_id IN (SELECT id FROM active_album_directories)
+          AND (status IN ('flagged', 'retained') OR asset_id NOT IN (SELECT id FROM assets)))
+         + (SELECT count(*) FROM damaged_untracked_files
+            WHERE destination_id = (SELECT active_destination_id FROM settings)) AS damagedCopyCount,
        (SELECT coalesce(sum(byte_size), 0) FROM exported_files WHERE state = 'done' AND directory_id IN (
           SELECT id FROM directories WHERE album_directory_id IN (SELECT id FROM active_album_directories)))
          AS backedUpByteCount`,

@@ -23,6 +23,8 @@ export interface BackupStatus {
   flaggedItemCount: number;
   /** Flagged items whose asset is no longer on the phone. */
   flaggedOffPhoneItemCount: number;
+  /** Damaged or missing copies that no sync repairs: their photo has left its album or the phone. */
+  damagedCopyCount: number;
   backedUpByteCount: number;
   /** Up to five assets, newest first: those that are not backed up if there are any. */
   previewAssetIds: string[];

@@ -1,7 +1,13 @@
 import type { Spec as NativeDrive } from 'photo-backup-native/src/NativeDrive';
 import * as v from 'valibot';
 import { LOCATION_KINDS, type Drive } from '../ports/drive';
-import { awaitNativeCall, createUnsubscribe, NullableStringSchema, parseNativeResult } from './nativeBridge';
+import {
+  awaitNativeCall,
+  createUnsubscribe,
+  NullableStringSchema,
+  parseNativeArray,
+  parseNativeResult,
+} from './nativeBridge';
 
 const ResolvedBookmarkSchema = v.object({ handle: v.string(), refreshedBookmark: v.nullable(v.string()) });
 
@@ -16,9 +22,7 @@ const VolumeInfoSchema = v.object({
 
 const FreeSpaceSchema = v.nullish(v.number(), null);
 
-const DirectoryEntriesSchema = v.array(
-  v.object({ name: v.string(), isDirectory: v.boolean(), byteSize: v.number() }),
-);
+const DirectoryEntrySchema = v.object({ name: v.string(), isDirectory: v.boolean(), byteSize: v.number() });
 
 export const FileDigestSchema = v.object({
   byteSize: v.pipe(v.number(), v.safeInteger(), v.minValue(0)),
@@ -35,7 +39,7 @@ export function createDrive(nativeDrive: NativeDrive): Drive {
     getVolumeInfo: (handle) => parseNativeResult(VolumeInfoSchema, nativeDrive.getVolumeInfo(handle)),
     getFreeSpace: (handle) => parseNativeResult(FreeSpaceSchema, nativeDrive.getFreeSpace(handle)),
     listDirectory: (handle, relativePath) =>
-      parseNativeResult(DirectoryEntriesSchema, nativeDrive.listDirectory(handle, relativePath)),
+      parseNativeArray(DirectoryEntrySchema, nativeDrive.listDirectory(handle, relativePath)),
     createDirectory: (handle, relativePath) =>
       awaitNativeCall(nativeDrive.createDirectory(handle, relativePath)),
     moveFile: (handle, sourcePath, targetPath) =>

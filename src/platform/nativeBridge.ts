@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { AppError, ERROR_CODES } from '../ports/errors';
+import { forEachInSlices } from '../ports/forEachInSlices';
 import type { Unsubscribe } from '../ports/subscription';
 
 const CodedErrorSchema = v.object({ code: v.picklist(ERROR_CODES) });
@@ -22,7 +23,22 @@ export async function parseNativeResult<Output>(
   schema: v.GenericSchema<unknown, Output>,
   call: Promise<unknown>,
 ): Promise<Output> {
-  const result = v.safeParse(schema, await awaitNativeCall(call), { abortEarly: true });
+  return parsePayload(schema, await awaitNativeCall(call));
+}
+
+/** Like `parseNativeResult`, for an array that is too long to parse in one task. */
+export async function parseNativeArray<Entry>(
+  entrySchema: v.GenericSchema<unknown, Entry>,
+  call: Promise<unknown>,
+): Promise<Entry[]> {
+  const payloads = await parseNativeResult(v.custom<unknown[]>(Array.isArray, 'Expected an array'), call);
+  const entries: Entry[] = [];
+  await forEachInSlices(payloads, (payload) => entries.push(parsePayload(entrySchema, payload)));
+  return entries;
+}
+
+function parsePayload<Output>(schema: v.GenericSchema<unknown, Output>, payload: unknown): Output {
+  const result = v.safeParse(schema, payload, { abortEarly: true });
   if (!result.success) throw new AppError('invalidPayload', v.summarize(result.issues));
   return result.output;
 }

@@ -4,7 +4,6 @@ import type { DirectoryEntry, FileDigest } from '../ports/drive';
 import { getErrorCode, type ErrorCode } from '../ports/errors';
 import type { TaskContext } from './context';
 import { joinPath } from './naming/directoryNames';
-import { getNameKey } from './naming/sanitizeName';
 
 const RUN_ERROR_CODES: ErrorCode[] = [
   'databaseError',
@@ -83,7 +82,9 @@ export async function listEntriesAndDeletePartials(
   directoryPath: string,
 ): Promise<DirectoryEntry[]> {
   const entries = await listEntries(context, directoryPath);
-  for (const { name } of entries.filter(isPartialFile)) {
+  const partialFiles = entries.filter(isPartialFile);
+  if (partialFiles.length === 0) return entries;
+  for (const { name } of partialFiles) {
     await catchIsolatedError(
       context,
       context.drive.deleteFile(context.handle, joinPath(directoryPath, name)),
@@ -99,12 +100,6 @@ function isPartialFile(entry: DirectoryEntry): boolean {
 /** False for directories and for system files such as `.DS_Store`. */
 export function isVisibleFile(entry: DirectoryEntry): boolean {
   return !entry.isDirectory && !entry.name.startsWith('.');
-}
-
-export function indexByNameKey(entries: DirectoryEntry[]): Map<string, DirectoryEntry> {
-  const entryByKey = new Map<string, DirectoryEntry>();
-  for (const entry of entries) entryByKey.set(getNameKey(entry.name), entry);
-  return entryByKey;
 }
 
 export function hashDriveFile(

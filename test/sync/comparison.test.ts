@@ -156,3 +156,30 @@ test('a sync reports once that the only copy of a photo has the wrong size', asy
   expect(await app.runSync()).toMatchObject({ failedCount: 1 });
   expect(await app.runSync()).toMatchObject({ failedCount: 0 });
 });
+
+test('the status counts a damaged copy without a source until it is deleted and checked again', async () => {
+  const app = await createSyncedApp();
+  app.fakes.photoLibrary.removeAssets(['A']);
+  app.files.corruptFile('Trip/A.HEIC');
+  await app.runSync({ kind: 'driveCheck' });
+  await app.runSync();
+  expect(await app.application.getBackupStatus()).toMatchObject({ damagedCopyCount: 1 });
+
+  app.files.deletePath('Trip/A.HEIC');
+  await app.runSync({ kind: 'driveCheck' });
+
+  expect(await app.application.getBackupStatus()).toMatchObject({ damagedCopyCount: 0, flaggedItemCount: 0 });
+});
+
+test("the status counts an earlier phone's damaged file until a drive check finds it intact", async () => {
+  const app = await createSyncedApp();
+  await app.reinstall();
+  app.files.corruptFile('Trip/A.HEIC');
+  await app.runSync({ kind: 'driveCheck' });
+  expect(await app.application.getBackupStatus()).toMatchObject({ damagedCopyCount: 1 });
+
+  app.files.writeFile('Trip/A.HEIC', 'photo of A');
+  await app.runSync({ kind: 'driveCheck' });
+
+  expect(await app.application.getBackupStatus()).toMatchObject({ damagedCopyCount: 0 });
+});

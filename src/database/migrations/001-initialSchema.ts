@@ -131,6 +131,7 @@ export const INITIAL_SCHEMA = [
   ) STRICT, WITHOUT ROWID`,
   'CREATE INDEX exported_files_by_directory ON exported_files (directory_id, state, file_name, byte_size)',
   `CREATE INDEX exported_files_unconfirmed ON exported_files (directory_id) WHERE state = 'unconfirmed'`,
+  `CREATE INDEX exported_files_damaged ON exported_files (directory_id) WHERE state = 'damaged'`,
 
   `CREATE TABLE damaged_untracked_files (
     destination_id TEXT NOT NULL REFERENCES destinations ON DELETE CASCADE,

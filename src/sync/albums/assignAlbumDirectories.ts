@@ -8,6 +8,7 @@ import { listNewestAssetIds, listPresentAlbums, type StoredAlbum } from '../../d
 import { ALL_PHOTOS_ID } from '../../library/allPhotos';
 import type { TaskContext } from '../context';
 import { catchIsolatedError, listEntries } from '../driveAccess';
+import type { Listing } from '../Listing';
 import { findOriginal, listResourcesByAsset } from '../export/resources';
 import {
   ALL_PHOTOS_DIRECTORY,
@@ -18,7 +19,6 @@ import {
 } from '../naming/directoryNames';
 import { getLinkKey, getPreferredFileName } from '../naming/fileNames';
 import { getNameKey } from '../naming/sanitizeName';
-import type { RootListing } from './renameAlbumDirectories';
 
 const SAMPLE_ASSET_COUNT = 500;
 
@@ -40,7 +40,7 @@ interface Match {
 
 export interface AssignmentOptions {
   albumIds: string[];
-  rootListing: RootListing;
+  rootListing: Listing;
   isScanComplete: boolean;
 }
 
@@ -55,7 +55,10 @@ export async function assignAlbumDirectories(
     ({ id }) => !rows.some(({ albumId }) => albumId === id),
   );
   const matches = await matchDirectories(context, albums, listFreeDirectories(rows, options));
-  const takenNames = [...rows.map((row) => row.directoryName), ...options.rootListing.keys()];
+  const takenNames = [
+    ...rows.map((row) => row.directoryName),
+    ...options.rootListing.listEntries().map(({ name }) => name),
+  ];
 
   for (const album of albums) {
     const directory = matches.find((match) => match.album === album)?.directory;
@@ -70,18 +73,20 @@ export async function assignAlbumDirectories(
   }
 }
 
-function createNewName(album: StoredAlbum, takenNames: string[], rootListing: RootListing): string {
+function createNewName(album: StoredAlbum, takenNames: string[], rootListing: Listing): string {
   if (album.id !== ALL_PHOTOS_ID) return createDirectoryName(album.title, takenNames);
-  return rootListing.get(getNameKey(ALL_PHOTOS_DIRECTORY))?.name ?? ALL_PHOTOS_DIRECTORY;
+  return rootListing.findEntry(ALL_PHOTOS_DIRECTORY)?.name ?? ALL_PHOTOS_DIRECTORY;
 }
 
 function listFreeDirectories(rows: AlbumDirectory[], options: AssignmentOptions): FreeDirectory[] {
   const recordedKeys = new Set(rows.map((row) => getNameKey(row.directoryName)));
   const orphanRows = rows.filter((row) => !row.isAlbumPresent);
-  const unrecordedEntries = [...options.rootListing.values()].filter(
-    ({ name, isDirectory }) =>
-      isDirectory && !recordedKeys.has(getNameKey(name)) && !isReservedDirectoryName(name),
-  );
+  const unrecordedEntries = options.rootListing
+    .listEntries()
+    .filter(
+      ({ name, isDirectory }) =>
+        isDirectory && !recordedKeys.has(getNameKey(name)) && !isReservedDirectoryName(name),
+    );
   return [
     ...orphanRows.map((row) => ({ name: row.directoryName, row, mayBeInUse: !options.isScanComplete })),
     ...unrecordedEntries.map(({ name }) => ({ name, mayBeInUse: false })),

@@ -4,32 +4,30 @@ import {
   type AlbumDirectory,
 } from '../../database/albumDirectoryRepository';
 import { listPresentAlbums } from '../../database/albumRepository';
-import type { DirectoryEntry } from '../../ports/drive';
 import { moveChecksumList } from '../checksums/checksumFiles';
 import type { TaskContext } from '../context';
-import { indexByNameKey, listEntries, rethrowIfFatal } from '../driveAccess';
+import { listEntries, rethrowIfFatal } from '../driveAccess';
+import { Listing } from '../Listing';
 import { isDirectoryNameOfTitle, isReservedDirectoryName, sanitizeTitle } from '../naming/directoryNames';
 import { getNameKey } from '../naming/sanitizeName';
-
-/** The entries of the destination's root by name key. The functions here keep it up to date. */
-export type RootListing = Map<string, DirectoryEntry>;
 
 /**
  * Makes each recorded directory name true of the drive: finishes a rename that a crash or an unplug
  * cut short, and takes over the letter case and Unicode form that the drive lists.
+ * Returns the listing of the destination's root.
  */
-export async function reconcileAlbumDirectories(context: TaskContext): Promise<RootListing> {
-  const rootListing = indexByNameKey(await listEntries(context, ''));
+export async function reconcileAlbumDirectories(context: TaskContext): Promise<Listing> {
+  const rootListing = await listRoot(context);
   const directories = await listAlbumDirectories(context.database);
   const recordedKeys = new Set(directories.map(({ directoryName }) => getNameKey(directoryName)));
 
   for (const directory of directories) {
     const { directoryName, previousDirectoryName } = directory;
-    const listedName = rootListing.get(getNameKey(directoryName))?.name;
+    const listedName = rootListing.findEntry(directoryName)?.name;
     const isRenameOpen =
       previousDirectoryName !== null && !recordedKeys.has(getNameKey(previousDirectoryName));
 
-    if (isRenameOpen && listedName === undefined && rootListing.has(getNameKey(previousDirectoryName))) {
+    if (isRenameOpen && listedName === undefined && rootListing.hasName(previousDirectoryName)) {
       await moveDirectory(context, rootListing, directory, previousDirectoryName);
       continue;
     }
@@ -46,7 +44,7 @@ export async function reconcileAlbumDirectories(context: TaskContext): Promise<R
 }
 
 /** An album whose new name is taken keeps its directory, and is tried again at the next sync. */
-export async function renameAlbumDirectories(context: TaskContext, rootListing: RootListing): Promise<void> {
+export async function renameAlbumDirectories(context: TaskContext, rootListing: Listing): Promise<void> {
   const { database } = context;
   const titleByAlbumId = new Map((await listPresentAlbums(database)).map(({ id, title }) => [id, title]));
   const directories = await listAlbumDirectories(database);
@@ -64,7 +62,11 @@ export async function renameAlbumDirectories(context: TaskContext, rootListing: 
     }
     const directoryName = sanitizeTitle(title);
     const nameKey = getNameKey(directoryName);
-    if (rootListing.has(nameKey) || recordedKeys.has(nameKey) || isReservedDirectoryName(directoryName))
+    if (
+      rootListing.hasName(directoryName) ||
+      recordedKeys.has(nameKey) ||
+      isReservedDirectoryName(directoryName)
+    )
       continue;
 
     const renamed = {
@@ -76,7 +78,7 @@ export async function renameAlbumDirectories(context: TaskContext, rootListing: 
     // The name is recorded first, so that after a crash the next run finishes the rename.
     await saveAlbumDirectoryName(database, renamed);
     recordedKeys.add(nameKey);
-    if (rootListing.has(getNameKey(directory.directoryName))) {
+    if (rootListing.hasName(directory.directoryName)) {
       await moveDirectory(context, rootListing, renamed, directory.directoryName);
     }
   }
@@ -84,7 +86,7 @@ export async function renameAlbumDirectories(context: TaskContext, rootListing: 
 
 async function moveDirectory(
   context: TaskContext,
-  rootListing: RootListing,
+  rootListing: Listing,
   directory: AlbumDirectory,
   sourceName: string,
 ): Promise<void> {
@@ -93,14 +95,18 @@ async function moveDirectory(
     await context.drive.moveFile(context.handle, sourceName, directoryName);
   } catch (error) {
     await rethrowIfFatal(context, error);
-    const wasMoved = indexByNameKey(await listEntries(context, '')).has(getNameKey(directoryName));
+    const wasMoved = (await listRoot(context)).hasName(directoryName);
     if (!wasMoved) {
       const unchanged = { albumTitle: sourceName, directoryName: sourceName, previousDirectoryName: null };
       await saveAlbumDirectoryName(context.database, { ...directory, ...unchanged });
       return;
     }
   }
-  rootListing.delete(getNameKey(sourceName));
-  rootListing.set(getNameKey(directoryName), { name: directoryName, isDirectory: true, byteSize: 0 });
+  rootListing.removeEntry(sourceName);
+  rootListing.addEntry({ name: directoryName, isDirectory: true, byteSize: 0 });
   await moveChecksumList(context, sourceName, directoryName);
+}
+
+async function listRoot(context: TaskContext): Promise<Listing> {
+  return Listing.create(await listEntries(context, ''));
 }

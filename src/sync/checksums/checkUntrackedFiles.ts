@@ -1,8 +1,9 @@
-import { saveUntrackedFileState } from '../../database/damagedFileRepository';
+import { deleteOtherDamagedFiles, insertDamagedFile } from '../../database/damagedFileRepository';
 import { listActiveDirectories } from '../../database/directoryRepository';
 import { listRecordedFileNames } from '../../database/fileRepository';
 import { deleteUntrackedFileResults, saveUntrackedFileResult } from '../../database/runQueueRepository';
 import { getErrorCode, type ErrorCode } from '../../ports/errors';
+import { forEachInSlices } from '../../ports/forEachInSlices';
 import type { RunContext } from '../context';
 import { catchNotFound, hashDriveFile, isVisibleFile, listEntries, rethrowIfFatal } from '../driveAccess';
 import { joinPath, splitPath } from '../naming/directoryNames';
@@ -19,19 +20,19 @@ import {
 /** Verifies the files that only a checksum list knows, such as photos from an earlier phone. */
 export async function checkUntrackedFiles(context: RunContext, checksums: Checksums): Promise<void> {
   const { database, run, destination, progress } = context;
+  const damagedPathKeys: string[] = [];
   await deleteUntrackedFileResults(database, run.id);
   for (const [relativePath, contentHash] of checksums) {
     progress.startUntrackedFile(splitPath(relativePath).fileName);
     const errorCode = await findFileError(context, relativePath, contentHash);
     await database.runTransaction(async (transaction) => {
       await saveUntrackedFileResult(transaction, run.id, { relativePath, errorCode });
-      await saveUntrackedFileState(transaction, destination.id, {
-        pathKey: getNameKey(relativePath),
-        isDamaged: errorCode !== null,
-      });
+      if (errorCode !== null) await insertDamagedFile(transaction, destination.id, getNameKey(relativePath));
     });
+    if (errorCode !== null) damagedPathKeys.push(getNameKey(relativePath));
     progress.finishUntrackedFile();
   }
+  await deleteOtherDamagedFiles(database, destination.id, damagedPathKeys);
 }
 
 async function findFileError(
@@ -52,17 +53,18 @@ export async function listUntrackedChecksums(context: RunContext): Promise<Check
   const trackedPathKeys = new Set<string>();
   for (const directory of await listActiveDirectories(context.database)) {
     const { storedNames } = await listRecordedFileNames(context.database, directory.id);
-    for (const name of storedNames) trackedPathKeys.add(getNameKey(joinPath(directory.relativePath, name)));
+    await forEachInSlices(storedNames, (name) =>
+      trackedPathKeys.add(getNameKey(joinPath(directory.relativePath, name))),
+    );
   }
 
   const checksums: Checksums = new Map();
   for (const { name } of (await listEntries(context, CHECKSUM_DIRECTORY)).filter(isVisibleFile)) {
     if (!name.endsWith(CHECKSUM_LIST_EXTENSION) || name === REPLACED_FILES_LIST_NAME) continue;
-    for (const [relativePath, contentHash] of parseChecksumList(
-      (await readChecksumText(context, name)) ?? '',
-    )) {
+    const listedChecksums = await parseChecksumList((await readChecksumText(context, name)) ?? '');
+    await forEachInSlices(listedChecksums, ([relativePath, contentHash]) => {
       if (!trackedPathKeys.has(getNameKey(relativePath))) checksums.set(relativePath, contentHash);
-    }
+    });
   }
   return checksums;
 }

@@ -1,5 +1,6 @@
 import { requireDriveConnection, type DriveContext } from '../../destination/connection';
 import { readMetadataFile } from '../../destination/metadataFiles';
+import { forEachInSlices } from '../../ports/forEachInSlices';
 import type { TaskContext } from '../context';
 import { catchIsolatedError, catchNotFound } from '../driveAccess';
 import { joinPath, splitPath } from '../naming/directoryNames';
@@ -47,13 +48,16 @@ export async function writeChecksumText(
 }
 
 /** Maps the names of the directory's listed files to their hashes. */
-export function parseDirectoryHashes(text: string, directoryPath: string): Map<string, string> {
+export async function parseDirectoryHashes(
+  text: string,
+  directoryPath: string,
+): Promise<Map<string, string>> {
   const directoryKey = getNameKey(directoryPath);
   const hashByName = new Map<string, string>();
-  for (const [relativePath, contentHash] of parseChecksumList(text)) {
+  await forEachInSlices(await parseChecksumList(text), ([relativePath, contentHash]) => {
     const listed = splitPath(relativePath);
     if (getNameKey(listed.directoryPath) === directoryKey) hashByName.set(listed.fileName, contentHash);
-  }
+  });
   return hashByName;
 }
 
@@ -68,11 +72,11 @@ export async function moveChecksumList(
   if (text === null) return;
 
   const checksums: Checksums = new Map();
-  for (const [relativePath, contentHash] of parseChecksumList(text)) {
+  await forEachInSlices(await parseChecksumList(text), ([relativePath, contentHash]) => {
     checksums.set(joinPath(targetPath, splitPath(relativePath).fileName), contentHash);
-  }
+  });
   if (checksums.size > 0) {
-    await writeChecksumText(context, getChecksumListName(targetPath), formatChecksumList(checksums));
+    await writeChecksumText(context, getChecksumListName(targetPath), await formatChecksumList(checksums));
   }
   await writeChecksumText(context, sourceListName, '');
 }

@@ -2,25 +2,25 @@ import { formatChecksumList, getChecksumListName, parseChecksumList } from './ch
 
 const HASH = 'a'.repeat(64);
 
-test('a list keeps spaces, accents and emoji in a path', () => {
+test('a list keeps spaces, accents and emoji in a path', async () => {
   const checksums = new Map([['Café 🎉/a  b.jpg', HASH]]);
 
-  expect(parseChecksumList(formatChecksumList(checksums))).toEqual(checksums);
+  expect(await parseChecksumList(await formatChecksumList(checksums))).toEqual(checksums);
 });
 
-test('a list that was saved on Windows is read', () => {
-  expect(parseChecksumList(`${HASH} *Trip/a.jpg\r\n`)).toEqual(new Map([['Trip/a.jpg', HASH]]));
+test('a list that was saved on Windows is read', async () => {
+  expect(await parseChecksumList(`${HASH} *Trip/a.jpg\r\n`)).toEqual(new Map([['Trip/a.jpg', HASH]]));
 });
 
 test.each(['../a.jpg', '/etc/passwd', 'Trip/../../a.jpg', 'Trip\\..\\a.jpg'])(
   'the path %s is ignored',
-  (path) => {
-    expect(parseChecksumList(`${HASH}  ${path}\n`).size).toBe(0);
+  async (path) => {
+    expect((await parseChecksumList(`${HASH}  ${path}\n`)).size).toBe(0);
   },
 );
 
-test('an unterminated last line is ignored', () => {
-  expect(parseChecksumList(`${HASH}  Trip/a.j`).size).toBe(0);
+test('an unterminated last line is ignored', async () => {
+  expect((await parseChecksumList(`${HASH}  Trip/a.j`)).size).toBe(0);
 });
 
 test('an album cannot take the list name of a month', () => {

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { METADATA_DIRECTORY } from '../../destination/metadataFiles';
+import { forEachInSlices } from '../../ports/forEachInSlices';
 import { ALL_PHOTOS_DIRECTORY } from '../naming/directoryNames';
 import { getNameKey } from '../naming/sanitizeName';
 
@@ -12,7 +13,7 @@ export type Checksums = Map<string, string>;
 
 const HASH_LENGTH = 64;
 const PATH_OFFSET = HASH_LENGTH + 2;
-const LineSchema = v.pipe(v.string(), v.regex(/^[0-9a-f]{64} [ *][^\\\p{Cc}]+$/u));
+const LineSchema = v.pipe(v.string(), v.regex(/^[0-9a-f]{64} [ *][^\\\p{Cc}]+\r?$/u));
 
 /** Each kind of directory has its own prefix, so that no album title can produce another's name. */
 export function getChecksumListName(directoryPath: string): string {
@@ -23,15 +24,20 @@ export function getChecksumListName(directoryPath: string): string {
 }
 
 /** Skips malformed lines, an unterminated last line and paths that leave the destination. */
-export function parseChecksumList(text: string): Checksums {
+export async function parseChecksumList(text: string): Promise<Checksums> {
   const checksums: Checksums = new Map();
-  for (const line of text.split(/\r?\n/).slice(0, -1)) {
-    const relativePath = line.slice(PATH_OFFSET);
+  await forEachInSlices(text.split('\n').slice(0, -1), (line) => {
+    const relativePath = line.slice(PATH_OFFSET).replace(/\r$/, '');
     if (v.is(LineSchema, line) && isInsideDestination(relativePath)) {
       checksums.set(relativePath, line.slice(0, HASH_LENGTH));
     }
-  }
+  });
   return checksums;
+}
+
+/** Makes a truncated list safe to append to. */
+export function removeUnterminatedLine(text: string): string {
+  return text.slice(0, text.lastIndexOf('\n') + 1);
 }
 
 function isInsideDestination(relativePath: string): boolean {
@@ -39,9 +45,10 @@ function isInsideDestination(relativePath: string): boolean {
 }
 
 /** The format of `sha256sum`. Sanitised names hold no character that it would escape. */
-export function formatChecksumList(checksums: Checksums): string {
-  return [...checksums.keys()]
-    .sort()
-    .map((relativePath) => `${checksums.get(relativePath) ?? ''}  ${relativePath}\n`)
-    .join('');
+export async function formatChecksumList(checksums: Checksums): Promise<string> {
+  const lines: string[] = [];
+  await forEachInSlices(checksums, ([relativePath, contentHash]) =>
+    lines.push(`${contentHash}  ${relativePath}\n`),
+  );
+  return lines.join('');
 }

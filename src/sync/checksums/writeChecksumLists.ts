@@ -3,20 +3,20 @@ import {
   setChecksumListHash,
   type Directory,
 } from '../../database/directoryRepository';
-import { listStoredHashes } from '../../database/fileRepository';
+import { getStoredChecksumText } from '../../database/fileRepository';
 import { MAX_METADATA_BYTES } from '../../destination/metadataFiles';
 import type { DirectoryEntry } from '../../ports/drive';
+import { forEachInSlices } from '../../ports/forEachInSlices';
 import type { TaskContext } from '../context';
 import {
   catchIsolatedError,
   hashDriveFile,
-  indexByNameKey,
   isVisibleFile,
   listEntries,
   listEntriesAndDeletePartials,
 } from '../driveAccess';
+import { Listing } from '../Listing';
 import { joinPath, splitPath } from '../naming/directoryNames';
-import { getNameKey } from '../naming/sanitizeName';
 import {
   getChecksumListPath,
   parseDirectoryHashes,
@@ -28,18 +28,19 @@ import {
   formatChecksumList,
   getChecksumListName,
   parseChecksumList,
+  removeUnterminatedLine,
   REPLACED_FILES_LIST_NAME,
   type Checksums,
 } from './checksumFormat';
 
 /** Rewrites each list that is stale, absent or no longer as it was written. */
 export async function writeChecksumLists(context: TaskContext): Promise<void> {
-  const listByNameKey = indexByNameKey(await listEntriesAndDeletePartials(context, CHECKSUM_DIRECTORY));
+  const lists = await Listing.create(await listEntriesAndDeletePartials(context, CHECKSUM_DIRECTORY));
   for (const directory of await listActiveDirectories(context.database)) {
-    const list = listByNameKey.get(getNameKey(getChecksumListName(directory.relativePath)));
+    const list = lists.findEntry(getChecksumListName(directory.relativePath));
     if (!(await isListCurrent(context, directory, list))) await writeDirectoryList(context, directory, list);
   }
-  if (listByNameKey.has(getNameKey(REPLACED_FILES_LIST_NAME))) await pruneReplacedFilesList(context);
+  if (lists.hasName(REPLACED_FILES_LIST_NAME)) await pruneReplacedFilesList(context);
 }
 
 async function isListCurrent(
@@ -66,12 +67,15 @@ async function writeDirectoryList(
   // The list stays stale until both can be read.
   if (entries === null || previousText === null) return;
 
-  const storedHashes = await listStoredHashes(context.database, directory.id);
-  const hashByName = new Map([
-    ...parseDirectoryHashes(previousText, directory.relativePath),
-    ...storedHashes,
-  ]);
-  const text = formatChecksumList(selectListedFiles(hashByName, directory, entries.filter(isVisibleFile)));
+  // A later line wins, so a row's hash replaces that of the previous list.
+  const storedText = await getStoredChecksumText(context.database, directory);
+  const hashByName = await parseDirectoryHashes(
+    `${removeUnterminatedLine(previousText)}${storedText}`,
+    directory.relativePath,
+  );
+  const text = await formatChecksumList(
+    await selectListedFiles(hashByName, directory, entries.filter(isVisibleFile)),
+  );
   if (list !== undefined || text !== '') await updateList(context, listName, { previousText, text });
 
   const listHash =
@@ -80,18 +84,17 @@ async function writeDirectoryList(
 }
 
 /** Uses the listed name where the drive has changed its letter case or Unicode form. */
-function selectListedFiles(
+async function selectListedFiles(
   hashByName: Map<string, string>,
   directory: Directory,
   files: DirectoryEntry[],
-): Checksums {
-  const listedNames = new Set(files.map(({ name }) => name));
-  const fileByNameKey = indexByNameKey(files);
+): Promise<Checksums> {
+  const listing = await Listing.create(files);
   const checksums: Checksums = new Map();
-  for (const [name, contentHash] of hashByName) {
-    const listedName = listedNames.has(name) ? name : fileByNameKey.get(getNameKey(name))?.name;
-    if (listedName !== undefined) checksums.set(joinPath(directory.relativePath, listedName), contentHash);
-  }
+  await forEachInSlices(hashByName, ([name, contentHash]) => {
+    const entry = listing.findEntry(name);
+    if (entry !== undefined) checksums.set(joinPath(directory.relativePath, entry.name), contentHash);
+  });
   return checksums;
 }
 
@@ -109,15 +112,17 @@ function updateList(
 async function pruneReplacedFilesList(context: TaskContext): Promise<void> {
   const previousText = await readChecksumText(context, REPLACED_FILES_LIST_NAME);
   if (previousText === null) return;
-  const checksums = parseChecksumList(previousText);
-  const entriesByDirectoryPath = new Map<string, Map<string, DirectoryEntry>>();
+  const checksums = await parseChecksumList(previousText);
+  const listingByPath = new Map<string, Listing>();
   for (const relativePath of [...checksums.keys()]) {
     const { directoryPath, fileName } = splitPath(relativePath);
-    const entries =
-      entriesByDirectoryPath.get(directoryPath) ?? indexByNameKey(await listEntries(context, directoryPath));
-    entriesByDirectoryPath.set(directoryPath, entries);
-    if (!entries.has(getNameKey(fileName))) checksums.delete(relativePath);
+    const listing =
+      listingByPath.get(directoryPath) ?? (await Listing.create(await listEntries(context, directoryPath)));
+    listingByPath.set(directoryPath, listing);
+    if (!listing.hasName(fileName)) checksums.delete(relativePath);
   }
-
-  await updateList(context, REPLACED_FILES_LIST_NAME, { previousText, text: formatChecksumList(checksums) });
+  await updateList(context, REPLACED_FILES_LIST_NAME, {
+    previousText,
+    text: await formatChecksumList(checksums),
+  });
 }

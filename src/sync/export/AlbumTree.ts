@@ -1,5 +1,6 @@
 import type { AlbumDirectory } from '../../database/albumDirectoryRepository';
 import { ensureDirectory, listLinkableSubdirectories } from '../../database/directoryRepository';
+import { forEachInSlices } from '../../ports/forEachInSlices';
 import type { Resource } from '../../ports/photoLibrary';
 import { createTaskQueue } from '../../ports/taskQueue';
 import { discoverDirectories } from '../albums/discoverDirectories';
@@ -31,12 +32,12 @@ export class AlbumTree {
   private async openDirectory(subdirectory: string): Promise<OpenDirectory> {
     const row = await ensureDirectory(this.context.database, this.album.id, subdirectory);
     const directory = await OpenDirectory.open(this.context, row);
-    for (const file of directory.listUntrackedFiles()) {
+    await forEachInSlices(directory.listUntrackedFiles(), (file) => {
       const linkKey = getLinkKey(file.entry.name);
       const files = this.untrackedFilesByLinkKey.get(linkKey) ?? [];
       files.push(file);
       this.untrackedFilesByLinkKey.set(linkKey, files);
-    }
+    });
     this.openDirectories.push(directory);
     return directory;
   }

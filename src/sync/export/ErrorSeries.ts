@@ -15,7 +15,7 @@ export class ErrorSeries {
   constructor(private readonly context: DriveContext) {}
 
   /** Rejects with a drive error or with `networkUnavailable` when the item ends a long series. */
-  async record(failures: FileFailure[]): Promise<void> {
+  async recordFailures(failures: FileFailure[]): Promise<void> {
     const errors = failures.map(({ error }) => error);
     const isOffline = errors.some((error) => getErrorCode(error) === 'networkUnavailable');
     this.driveErrorCount = errors.some(isDriveError) ? this.driveErrorCount + 1 : 0;

@@ -101,7 +101,7 @@ export class ItemJob {
   }
 
   /** Writes only what has changed since the last save. */
-  async save(transaction: SqlExecutor): Promise<void> {
+  async saveItem(transaction: SqlExecutor): Promise<void> {
     const { item, savedItem } = this;
     if (JSON.stringify(item.files) !== JSON.stringify(savedItem?.files ?? []))
       await saveItemWithFiles(transaction, item);
@@ -110,9 +110,9 @@ export class ItemJob {
   }
 
   /** Commits the files so far. The item does not count as backed up until its result is saved. */
-  checkpoint(): Promise<void> {
+  saveCheckpoint(): Promise<void> {
     if (this.item.status === 'done') this.item.status = 'pending';
-    return this.context.database.runTransaction((transaction) => this.save(transaction));
+    return this.context.database.runTransaction((transaction) => this.saveItem(transaction));
   }
 
   /** Leaves the stored files on the drive as the copy of a photo that has left the phone, and starts afresh. */

@@ -2,10 +2,12 @@ import { listDamagedPathKeys } from '../../database/damagedFileRepository';
 import { setPartialFileFlag, type Directory } from '../../database/directoryRepository';
 import { listOrphanFiles, listRecordedFileNames, type OrphanFile } from '../../database/fileRepository';
 import type { DirectoryEntry } from '../../ports/drive';
+import { forEachInSlices } from '../../ports/forEachInSlices';
 import { parseDirectoryHashes, readChecksumText } from '../checksums/checksumFiles';
 import { getChecksumListName } from '../checksums/checksumFormat';
 import type { TaskContext } from '../context';
-import { catchNotFound, indexByNameKey, isVisibleFile, listEntriesAndDeletePartials } from '../driveAccess';
+import { catchNotFound, isVisibleFile, listEntriesAndDeletePartials } from '../driveAccess';
+import { Listing } from '../Listing';
 import { joinPath } from '../naming/directoryNames';
 import { getNameKey } from '../naming/sanitizeName';
 
@@ -21,9 +23,6 @@ export interface UntrackedFile {
 
 /** A directory that was listed once, and whose listing the run keeps up to date as it writes. */
 export class OpenDirectory {
-  private readonly entryByNameKey: Map<string, DirectoryEntry>;
-  /** On a case-sensitive drive, the entries whose key another entry has too. */
-  private readonly shadowedEntryByName = new Map<string, DirectoryEntry>();
   private readonly recordedNameKeys = new Set<string>();
   private readonly untrackedFileByNameKey = new Map<string, UntrackedFile>();
   private writePreparation?: Promise<void>;
@@ -33,64 +32,44 @@ export class OpenDirectory {
   private constructor(
     private readonly context: TaskContext,
     readonly row: Directory,
-    entries: DirectoryEntry[],
-  ) {
-    this.entryByNameKey = indexByNameKey(entries);
-    if (this.entryByNameKey.size === entries.length) return;
-    for (const entry of entries) {
-      if (this.findEntry(entry.name) !== entry) this.shadowedEntryByName.set(entry.name, entry);
-    }
-  }
+    readonly listing: Listing,
+  ) {}
 
   static async open(context: TaskContext, row: Directory): Promise<OpenDirectory> {
-    const directory = new OpenDirectory(
-      context,
-      row,
-      await listEntriesAndDeletePartials(context, row.relativePath),
-    );
-    await directory.loadRecordedNames();
+    const entries = await listEntriesAndDeletePartials(context, row.relativePath);
+    const directory = new OpenDirectory(context, row, await Listing.create(entries));
+    await directory.loadRecordedNames(entries);
     return directory;
   }
 
-  private async loadRecordedNames(): Promise<void> {
+  private async loadRecordedNames(entries: DirectoryEntry[]): Promise<void> {
     const { storedNames, reservedNames } = await listRecordedFileNames(this.context.database, this.row.id);
-    const orphans = await listOrphanFiles(this.context.database, this.row.id);
-    const orphanByNameKey = new Map(orphans.map((orphan) => [getNameKey(orphan.fileName), orphan]));
+    const orphanByNameKey = new Map<string, OrphanFile>();
+    await forEachInSlices(await listOrphanFiles(this.context.database, this.row.id), (orphan) =>
+      orphanByNameKey.set(getNameKey(orphan.fileName), orphan),
+    );
 
-    for (const name of storedNames) this.reserveName(name);
-    for (const [nameKey, entry] of this.entryByNameKey) {
+    await forEachInSlices(storedNames, this.reserveName);
+    await forEachInSlices(entries, (entry) => {
+      const nameKey = getNameKey(entry.name);
       const orphan = orphanByNameKey.get(nameKey);
       if (isVisibleFile(entry) && (orphan !== undefined || !this.recordedNameKeys.has(nameKey))) {
         this.untrackedFileByNameKey.set(nameKey, { directory: this, entry, orphan });
       }
-    }
-    for (const name of reservedNames) this.reserveName(name);
+    });
+    await forEachInSlices(reservedNames, this.reserveName);
   }
 
   getPath(fileName: string): string {
     return joinPath(this.row.relativePath, fileName);
   }
 
-  findEntry(fileName: string): DirectoryEntry | undefined {
-    return this.shadowedEntryByName.get(fileName) ?? this.entryByNameKey.get(getNameKey(fileName));
-  }
+  readonly isNameTaken = (fileName: string): boolean =>
+    this.listing.hasName(fileName) || this.recordedNameKeys.has(getNameKey(fileName));
 
-  addFile(name: string, byteSize: number): void {
-    this.entryByNameKey.set(getNameKey(name), { name, byteSize, isDirectory: false });
-  }
-
-  removeFile(fileName: string): void {
-    if (!this.shadowedEntryByName.delete(fileName)) this.entryByNameKey.delete(getNameKey(fileName));
-  }
-
-  readonly isNameTaken = (fileName: string): boolean => {
-    const nameKey = getNameKey(fileName);
-    return this.entryByNameKey.has(nameKey) || this.recordedNameKeys.has(nameKey);
-  };
-
-  reserveName(fileName: string): void {
+  readonly reserveName = (fileName: string): void => {
     this.recordedNameKeys.add(getNameKey(fileName));
-  }
+  };
 
   releaseName(fileName: string): void {
     this.recordedNameKeys.delete(getNameKey(fileName));
@@ -119,10 +98,10 @@ export class OpenDirectory {
     const text = await readChecksumText(context, getChecksumListName(row.relativePath));
     const damagedPathKeys = new Set(await listDamagedPathKeys(context.database, context.destination.id));
     const hashByNameKey = new Map<string, string>();
-    for (const [name, contentHash] of parseDirectoryHashes(text ?? '', row.relativePath)) {
+    await forEachInSlices(await parseDirectoryHashes(text ?? '', row.relativePath), ([name, contentHash]) => {
       if (!damagedPathKeys.has(getNameKey(this.getPath(name))))
         hashByNameKey.set(getNameKey(name), contentHash);
-    }
+    });
     return hashByNameKey;
   }
 

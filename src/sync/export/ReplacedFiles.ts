@@ -2,18 +2,16 @@ import type { ExportedFile } from '../../database/itemRepository';
 import { insertReplacedFile } from '../../database/runReportRepository';
 import { createTaskQueue } from '../../ports/taskQueue';
 import { readChecksumText, writeChecksumText } from '../checksums/checksumFiles';
-import { formatChecksumList, REPLACED_FILES_LIST_NAME } from '../checksums/checksumFormat';
-import type { RunContext } from '../context';
 import {
-  catchIsolatedError,
-  hashDriveFile,
-  indexByNameKey,
-  isSameContent,
-  listEntries,
-} from '../driveAccess';
+  formatChecksumList,
+  removeUnterminatedLine,
+  REPLACED_FILES_LIST_NAME,
+} from '../checksums/checksumFormat';
+import type { RunContext } from '../context';
+import { catchIsolatedError, hashDriveFile, isSameContent, listEntries } from '../driveAccess';
+import { Listing } from '../Listing';
 import { joinPath, REPLACED_FILES_DIRECTORY } from '../naming/directoryNames';
 import { createNumberedFileName } from '../naming/fileNames';
-import { getNameKey } from '../naming/sanitizeName';
 import type { OpenDirectory } from './OpenDirectory';
 
 /** Frees the name of a tracked file without destroying it: it may be the user's own edit. */
@@ -24,9 +22,9 @@ export class ReplacedFiles {
   constructor(private readonly context: RunContext) {}
 
   /** Moves the file to `Replaced Files/<its path>`. Only an empty file is deleted instead. */
-  async moveAside(directory: OpenDirectory, file: ExportedFile): Promise<void> {
+  async moveReplacedFile(directory: OpenDirectory, file: ExportedFile): Promise<void> {
     const { drive, handle, database, run } = this.context;
-    const entry = directory.findEntry(file.fileName);
+    const entry = directory.listing.findEntry(file.fileName);
     if (entry === undefined) return;
     const sourcePath = directory.getPath(entry.name);
     // A file with unreadable sectors is moved too; it only gets no checksum line.
@@ -45,15 +43,15 @@ export class ReplacedFiles {
       const wasModified = digest === null || !isSameContent(digest, file);
       await insertReplacedFile(database, run.id, { relativePath, wasModified });
     }
-    directory.removeFile(entry.name);
+    directory.listing.removeEntry(entry.name);
   }
 
   private async createTargetPath(directoryPath: string, fileName: string): Promise<string> {
     await this.context.drive.createDirectory(this.context.handle, directoryPath);
-    const entries = indexByNameKey(await listEntries(this.context, directoryPath));
+    const listing = await Listing.create(await listEntries(this.context, directoryPath));
     return joinPath(
       directoryPath,
-      createNumberedFileName(fileName, (name) => entries.has(getNameKey(name))),
+      createNumberedFileName(fileName, (name) => listing.hasName(name)),
     );
   }
 
@@ -61,8 +59,7 @@ export class ReplacedFiles {
   private async appendChecksum(relativePath: string, contentHash: string): Promise<void> {
     const text = await readChecksumText(this.context, REPLACED_FILES_LIST_NAME);
     if (text === null) return;
-    const completeLines = text.slice(0, text.lastIndexOf('\n') + 1);
-    const line = formatChecksumList(new Map([[relativePath, contentHash]]));
-    await writeChecksumText(this.context, REPLACED_FILES_LIST_NAME, `${completeLines}${line}`);
+    const line = await formatChecksumList(new Map([[relativePath, contentHash]]));
+    await writeChecksumText(this.context, REPLACED_FILES_LIST_NAME, `${removeUnterminatedLine(text)}${line}`);
   }
 }

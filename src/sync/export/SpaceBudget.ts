@@ -23,12 +23,12 @@ export class SpaceBudget {
       await Promise.allSettled(this.openWrites);
     }
 
-    const digest = this.chargeWrite(byteCount, write);
+    const digest = this.writeWithReservation(byteCount, write);
     this.openWrites.add(digest);
     return digest.finally(() => this.openWrites.delete(digest));
   }
 
-  private async chargeWrite(
+  private async writeWithReservation(
     expectedByteCount: number,
     write: () => Promise<FileDigest>,
   ): Promise<FileDigest> {

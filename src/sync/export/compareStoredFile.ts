@@ -20,7 +20,7 @@ interface DriveCopy {
 /** Returns null, and records the damage, when the drive does not list the file. */
 export async function findDriveCopy(job: ItemJob, storedFile: ExportedFile): Promise<DriveCopy | null> {
   const directory = await job.context.tree.getDirectory(storedFile.subdirectory);
-  const entry = directory.findEntry(storedFile.fileName);
+  const entry = directory.listing.findEntry(storedFile.fileName);
   if (entry === undefined || entry.isDirectory) {
     await markDamaged(job, storedFile);
     return null;
@@ -54,7 +54,7 @@ export async function compareStoredFile(job: ItemJob, resource: Resource): Promi
   if (driveDigest !== null && isSameContent(driveDigest, file)) {
     // Without a version, a later run compares it again if this one ends before the copy.
     job.setFile({ ...copy.file, state: 'done', sourceVersion: null });
-    await job.checkpoint();
+    await job.saveCheckpoint();
     return 'outdated';
   }
   await markDamaged(job, copy.file);
@@ -117,5 +117,5 @@ function recordIntactFile(
 /** Commits at once: an interrupted repair must not leave the item shown as backed up. */
 async function markDamaged(job: ItemJob, file: ExportedFile): Promise<void> {
   job.setFile({ ...file, state: 'damaged' });
-  await job.checkpoint();
+  await job.saveCheckpoint();
 }

@@ -90,6 +90,6 @@ async function recordLink(
   const releasedKinds = [...matchedFiles, ...inheritedFiles].map(({ kind }) => kind);
   await database.runTransaction(async (transaction) => {
     for (const itemId of orphanItemIds) await releaseFiles(transaction, itemId, releasedKinds);
-    await job.save(transaction);
+    await job.saveItem(transaction);
   });
 }

@@ -21,7 +21,10 @@ export function planFileNames(job: ItemJob, original: Resource, directory: OpenD
   const resources = job.resources.filter(({ kind }) => {
     const file = job.findFile(kind);
     // A reservation is void once someone has put a file at its path.
-    return !isStored(file) && (file?.directoryId !== directory.row.id || directory.findEntry(file.fileName));
+    return (
+      !isStored(file) &&
+      (file?.directoryId !== directory.row.id || directory.listing.findEntry(file.fileName))
+    );
   });
   if (resources.length === 0) return;
 

@@ -27,10 +27,10 @@ export async function processItem(
   const result = createResult(job, stage);
   Object.assign(
     job.item,
-    stage === 'check' ? getCheckedState(previousStatus, result) : getSyncedState(job, result),
+    stage === 'check' ? getCheckedState(job, previousStatus, result) : getSyncedState(job, result),
   );
   await database.runTransaction(async (transaction) => {
-    if (result.outcome !== 'notReady') await job.save(transaction);
+    if (result.outcome !== 'notReady') await job.saveItem(transaction);
     await saveItemResult(transaction, job.entry.id, result);
   });
   return result;
@@ -93,8 +93,13 @@ function getSyncedState(job: ItemJob, { outcome, errorCode }: ItemResult): Parti
 }
 
 /** A check looks only at stored files, so it can take "done" away but never grant it. */
-function getCheckedState(previousStatus: ExportedItem['status'], result: ItemResult): Partial<ExportedItem> {
+function getCheckedState(
+  job: ItemJob,
+  previousStatus: ExportedItem['status'],
+  result: ItemResult,
+): Partial<ExportedItem> {
   const { outcome, errorCode } = result;
+  if (job.item.files.every(({ state }) => state === 'reserved')) return { status: 'deleted' };
   const isOutsideAlbum = previousStatus === 'flagged' || previousStatus === 'retained';
   if (isOutsideAlbum || (outcome !== 'failed' && outcome !== 'cloudOnly')) return { status: previousStatus };
   return { status: outcome, errorCode };

@@ -82,6 +82,6 @@ function processBatch(
     } finally {
       progress.releaseItem(entry);
     }
-    await errorSeries.record(job.failures);
+    await errorSeries.recordFailures(job.failures);
   });
 }

@@ -46,8 +46,10 @@ export async function checkItem(job: ItemJob): Promise<void> {
         return;
       }
       const resource = job.findResource(file.kind);
-      if (resource === undefined) throw createDamageError(file);
-      await exportPlannedFile(job, resource);
+      if (resource !== undefined) return exportPlannedFile(job, resource);
+      if (copy !== null || file.state !== 'damaged') throw createDamageError(file);
+      // Its loss has been reported before, and nothing can bring it back.
+      job.removeFile(file.kind);
     });
   }
 }
@@ -86,7 +88,7 @@ async function checkOptionalFile(job: ItemJob, file: ExportedFile): Promise<void
   if (resource !== undefined) return exportPlannedFile(job, resource);
 
   // Nothing can repair it, so it is reported once and then no longer tracked.
-  await job.context.replacedFiles.moveAside(
+  await job.context.replacedFiles.moveReplacedFile(
     await job.context.tree.getDirectory(file.subdirectory),
     copy.file,
   );

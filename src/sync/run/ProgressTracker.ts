@@ -1,4 +1,5 @@
-import type { ItemResult, QueueEntry, QueueSummary } from '../../database/runQueueRepository';
+import type { ItemResult, QueueEntry } from '../../database/runQueueRepository';
+import type { QueueSummary } from '../../database/runQueueSummaries';
 import type { RequestProgress } from '../../ports/photoLibrary';
 import type { RunProgress } from '../types';
 

@@ -62,7 +62,7 @@ export class RunSession {
   }
 
   /** Returns about how many bytes the user must be warned are missing, or 0. */
-  async prepare(): Promise<number> {
+  async prepareSession(): Promise<number> {
     await this.options.waitForExclusiveAccess();
     // The user may have swapped drives since the last check.
     await refreshDestinations(this.context);
@@ -80,13 +80,13 @@ export class RunSession {
     return missingByteCount;
   }
 
-  async execute(): Promise<void> {
-    if (this.plan === undefined) throw new Error('execute was called before prepare');
+  async executeSession(): Promise<void> {
+    if (this.plan === undefined) throw new Error('executeSession was called before prepareSession');
     await executeRun(this.plan.context, this.plan.albums);
   }
 
   /** Saves how the attempt ended and releases everything that it holds. Never rejects. */
-  async finish(failure: { error: unknown } | null): Promise<RunState> {
+  async finishSession(failure: { error: unknown } | null): Promise<RunState> {
     let ending = failure === null ? COMPLETED : await this.classifyFailure(failure.error);
     if (this.driveContext !== undefined) await closeDestination(this.driveContext);
     try {

@@ -1,5 +1,5 @@
 import type { AlbumDirectory } from '../../database/albumDirectoryRepository';
-import { sampleQueuedAssetIds, sumRequiredBytes } from '../../database/runQueueRepository';
+import { sampleQueuedAssetIds, sumRequiredBytes } from '../../database/runQueueSummaries';
 import type { RunContext } from '../context';
 import { AlbumTree } from '../export/AlbumTree';
 import { findOriginal, listResourcesByAsset } from '../export/resources';

@@ -1,11 +1,6 @@
 import { setLastSyncTime, type AlbumDirectory } from '../../database/albumDirectoryRepository';
-import {
-  dequeueDownloads,
-  enqueueDownloads,
-  listQueueSummaries,
-  STAGES,
-  type Stage,
-} from '../../database/runQueueRepository';
+import { dequeueDownloads, enqueueDownloads, STAGES, type Stage } from '../../database/runQueueRepository';
+import { listQueueSummaries } from '../../database/runQueueSummaries';
 import { requireDriveConnection } from '../../destination/connection';
 import { getErrorCode } from '../../ports/errors';
 import { runQuickCompare } from '../albums/quickCompare';

@@ -6,8 +6,8 @@ import {
   enqueueChangedItems,
   enqueueRemainingItems,
   enqueueStoredItems,
-  listQueueSummaries,
 } from '../../database/runQueueRepository';
+import { listQueueSummaries } from '../../database/runQueueSummaries';
 import { markRunCopying } from '../../database/runRepository';
 import { scanLibrary, type ScanResult } from '../../library/scanLibrary';
 import { AppError } from '../../ports/errors';

@@ -5,9 +5,9 @@ import type { RunControl } from './RunControl';
 export interface RunSteps {
   control: RunControl;
   /** Resolves to the number of missing bytes that the user must confirm, or to 0. */
-  prepare(): Promise<number>;
-  execute(): Promise<void>;
-  finish(failure: { error: unknown } | null): Promise<RunState>;
+  prepareSession(): Promise<number>;
+  executeSession(): Promise<void>;
+  finishSession(failure: { error: unknown } | null): Promise<RunState>;
 }
 
 interface MachineContext {
@@ -37,9 +37,11 @@ const startTransition = {
 export const runMachine = setup({
   types,
   actors: {
-    prepare: fromPromise<number, MachineContext>(({ input }) => requireSteps(input).prepare()),
-    execute: fromPromise<unknown, MachineContext>(({ input }) => requireSteps(input).execute()),
-    finish: fromPromise<RunState, MachineContext>(({ input }) => requireSteps(input).finish(input.failure)),
+    prepare: fromPromise<number, MachineContext>(({ input }) => requireSteps(input).prepareSession()),
+    execute: fromPromise<unknown, MachineContext>(({ input }) => requireSteps(input).executeSession()),
+    finish: fromPromise<RunState, MachineContext>(({ input }) =>
+      requireSteps(input).finishSession(input.failure),
+    ),
   },
   actions: {
     beginAttempt: assign(({ event }) =>

@@ -4,7 +4,8 @@ import type { RunProgress, RunRequest } from '../types';
 import type { ProgressTracker } from './ProgressTracker';
 import type { RunControl } from './RunControl';
 
-const UPDATE_INTERVAL_MS = 1000;
+// At most one update a second, also when a timer fires early.
+const UPDATE_INTERVAL_MS = 1100;
 
 export interface SystemTask {
   scheduleUpdate: () => void;
