@@ -154,6 +154,41 @@ describe('runs', () => {
   });
 });
 
+describe('damage that no sync repairs', () => {
+  /** The photo is deleted from the phone, a check finds its copy corrupted, and a sync follows. */
+  async function createAppWithDamagedCopy(): Promise<TestApp> {
+    const app = await createSyncedApp();
+    app.files.corruptFile('Trip/IMG_0001.HEIC');
+    app.fakes.photoLibrary.removeAssets(['IMG_0001']);
+    await app.runSync({ kind: 'driveCheck' });
+    await app.runSync();
+    return app;
+  }
+
+  test('is still shown after a later sync', async () => {
+    await renderApp(await createAppWithDamagedCopy());
+
+    expect(await screen.findByText('This phone is backed up')).toBeOnTheScreen();
+    expect(screen.getByText('1 older copy is damaged')).toBeOnTheScreen();
+  });
+
+  test('is not described as still on the drive', async () => {
+    await renderApp(await createAppWithDamagedCopy());
+
+    await screen.findByText('1 flagged copy to review');
+
+    expect(screen.queryByText('Off your phone, still on your drive')).not.toBeOnTheScreen();
+  });
+
+  test('leads to the report that names the file', async () => {
+    await renderApp(await createAppWithDamagedCopy());
+
+    await pressButton('See the report');
+
+    expect(await screen.findByText(/^IMG_0001\.HEIC/)).toBeOnTheScreen();
+  });
+});
+
 describe('drive', () => {
   test('follows an unplug', async () => {
     const app = await createSyncedApp();

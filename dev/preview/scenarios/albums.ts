@@ -68,6 +68,11 @@ export const albumScenarios: Scenario[] = [
     steps: [OPEN_ALBUMS, waitForText('80 / 86')],
   },
   {
+    name: 'albums-in-all-photos',
+    arrange: SYNCED,
+    steps: [OPEN_ALBUMS, waitForText('22 backed up in All Photos')],
+  },
+  {
     name: 'albums-search',
     arrange: PARTLY_SYNCED,
     steps: [OPEN_ALBUMS, typeText('Search albums', 'su'), waitForText('2 results')],
@@ -114,6 +119,7 @@ export const albumScenarios: Scenario[] = [
     arrange: EVERY_STATUS,
     steps: [...OPEN_DOLOMITES, waitForText(', Failed')],
   },
+  { name: 'album-unselected', arrange: SYNCED, steps: [...OPEN_DOLOMITES, waitForText('Pending means')] },
   {
     name: 'album-all-photos',
     isMain: true,
@@ -160,6 +166,11 @@ export const albumScenarios: Scenario[] = [
       tap('button', 'Live Photo,'),
       waitForText('On your drive'),
     ],
+  },
+  {
+    name: 'album-item-in-all-photos',
+    arrange: SYNCED,
+    steps: [...OPEN_DOLOMITES, tap('button', 'Live Photo,'), waitForText('On your drive')],
   },
   {
     name: 'album-item-failed',

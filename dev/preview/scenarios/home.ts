@@ -109,6 +109,17 @@ export const homeScenarios: Scenario[] = [
     ],
     'Some copies need a look',
   ),
+  createScenario(
+    'damage-remains',
+    [
+      ...SYNCED,
+      corruptFiles(2, 'Dolomites'),
+      deleteFromPhone('Dolomites', 2),
+      runSync({ kind: 'driveCheck' }),
+      runSync(),
+    ],
+    'This phone is backed up',
+  ),
   createScenario('drive-not-found', [...SYNCED, addAssets(12), unplugDrive()], 'Not found'),
   createScenario('drive-needs-re-pick', [...SYNCED, revokeBookmarks()], 'Needs re-pick'),
   createScenario('drive-nearly-full', [...SYNCED, addAssets(12), setFreeSpace(800_000_000)], 'nearly full'),

@@ -50,9 +50,9 @@ function LastSync({ run }: { run: SyncRun }) {
 
 function FlaggedRow({ status }: { status: BackupStatus }) {
   const navigation = useRootNavigation();
-  const { flaggedItemCount, flaggedOffPhoneItemCount } = status;
+  const { flaggedItemCount, flaggedOffPhoneItemCount, damagedCopyCount } = status;
   // Clearing the phone is what a backup is for, so it is not shown as a warning.
-  const isPhoneCleared = flaggedOffPhoneItemCount === flaggedItemCount;
+  const isPhoneCleared = flaggedOffPhoneItemCount === flaggedItemCount && damagedCopyCount === 0;
   return (
     <ListRow
       title={`${formatQuantity(flaggedItemCount, 'flagged copy', 'flagged copies')} to review`}

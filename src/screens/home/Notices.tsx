@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Cloud from 'lucide-react-native/icons/cloud';
+import FileX from 'lucide-react-native/icons/file-x';
 import type { BackupStatus } from '../../library/types';
 import { useRootNavigation } from '../../navigation/routes';
 import { useRunActions } from '../../queries/useRunActions';
@@ -18,7 +19,8 @@ function FailureNotice({ status, runs }: NoticesProps) {
   const navigation = useRootNavigation();
   const runWithFailures = runs.find(({ failedCount }) => failedCount > 0);
   const checkFailedCount = runs[0]?.kind === 'sync' ? 0 : (runs[0]?.failedCount ?? 0);
-  const failedCount = status.failedAssetCount || checkFailedCount;
+  // `DamageNotice` reports the failures of a check that no sync repairs.
+  const failedCount = status.failedAssetCount || Math.max(0, checkFailedCount - status.damagedCopyCount);
   if (failedCount === 0) return null;
   const openReasons = () => {
     if (runWithFailures) navigation.navigate('SyncReport', { runId: runWithFailures.id });
@@ -39,6 +41,28 @@ function FailureNotice({ status, runs }: NoticesProps) {
   );
 }
 
+function DamageNotice({ status: { damagedCopyCount }, runs }: NoticesProps) {
+  const navigation = useRootNavigation();
+  const { startRun } = useRunActions();
+  if (damagedCopyCount === 0) return null;
+  const listingRun = runs.find(
+    ({ kind, failedCount }) => kind === 'driveCheck' && failedCount >= damagedCopyCount,
+  );
+  const listCopies = () => {
+    if (listingRun) navigation.navigate('SyncReport', { runId: listingRun.id });
+    else startRun({ kind: 'driveCheck', trigger: 'manual', albumId: null });
+  };
+  return (
+    <Banner
+      icon={FileX}
+      tone="danger"
+      title={`${formatQuantity(damagedCopyCount, 'older copy is', 'older copies are')} damaged`}
+      message="A sync can't repair the copy of a photo that has left its album or this phone."
+      action={{ label: listingRun ? 'See the report' : 'Check this drive', onPress: listCopies }}
+    />
+  );
+}
+
 interface NoticesProps {
   status: BackupStatus;
   runs: SyncRun[];
@@ -51,6 +75,7 @@ export function Notices({ status, runs }: NoticesProps) {
   return (
     <>
       <FailureNotice status={status} runs={runs} />
+      <DamageNotice status={status} runs={runs} />
       {status.cloudOnlyAssetCount > 0 && (
         <Banner
           icon={Cloud}

@@ -16,6 +16,7 @@ const COMPLETE_STATUS: BackupStatus = {
   cloudOnlyAssetCount: 0,
   flaggedItemCount: 0,
   flaggedOffPhoneItemCount: 0,
+  damagedCopyCount: 0,
   backedUpByteCount: 1000,
   previewAssetIds: [],
 };
@@ -94,6 +95,10 @@ test('reports damage that a drive check found although no asset is outstanding',
   const headline = getHeadline({}, { lastRun: { kind: 'driveCheck', state: 'completed', failedCount: 2 } });
 
   expect(headline.title).toBe('Some copies need a look');
+});
+
+test('speaks only for the phone while an older copy is damaged', () => {
+  expect(getHeadline({ damagedCopyCount: 1 }).title).toBe('This phone is backed up');
 });
 
 test('says that everything is backed up only when nothing is outstanding, hidden or unconfirmed', () => {

@@ -121,7 +121,9 @@ function getSettledHeadline({ status, destination, permission }: HeadlineInput):
   }
   if (unselectedCount > 0)
     return { kind: 'partial', title: 'Selected albums backed up', detail: unselectedAssets };
-  return { kind: 'complete', title: 'Everything is backed up', detail: backedUpAssets };
+  // Damage to copies of earlier photos can be permanent. It must not hide that today's photos are safe.
+  const title = status.damagedCopyCount > 0 ? 'This phone is backed up' : 'Everything is backed up';
+  return { kind: 'complete', title, detail: backedUpAssets };
 }
 
 function getScanFailureHeadline({ status }: HeadlineInput): HomeHeadline | null {
