@@ -45,7 +45,7 @@ export function getErrorMessage(code: ErrorCode, capabilities: Capabilities): st
       : "Your phone isn't connected to the internet. Connect and try again.",
     phoneStorageFull: 'Your phone has no space left to work in. Free up a little space and try again.',
     storeUnavailable: "Couldn't reach the store — try again",
-    purchaseUnverified: `The purchase couldn't be confirmed with ${storeName === 'App Store' ? 'the App Store' : storeName}. Try Restore Purchases.`,
+    purchaseUnverified: `The purchase couldn't be confirmed with ${storeName === 'App Store' ? 'the App Store' : storeName}. Try restoring your purchases.`,
     entitlementRequired: 'This needs Pro. Browsing albums and backup status stays free.',
     cancelled: 'This was stopped before it finished.',
     runInProgress: 'A sync is running. Let it finish or stop it, then try again.',

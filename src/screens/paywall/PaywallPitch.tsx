@@ -2,12 +2,15 @@ import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 import { useBackupStatus } from '../../queries/useBackupStatus';
 import { useCapabilities } from '../../queries/useDevice';
+import { Headline } from '../../ui/Headline';
 import { Icon } from '../../ui/Icon';
 import { PhotoStack } from '../../ui/illustrations/PhotoStack';
 import { StatusHero, useIllustrationHeight } from '../../ui/StatusHero';
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/theme';
+import { MIN_TOUCH_SIZE, spacing } from '../../ui/theme';
 import { useLayout } from '../../ui/useLayout';
+
+const TITLE = 'Keep backing up with\u00A0Pro';
 
 export function PaywallPitch() {
   const { hasDesktopEdition } = useCapabilities();
@@ -21,10 +24,17 @@ export function PaywallPitch() {
   ];
   return (
     <View style={styles.pitch}>
-      <StatusHero
-        illustration={<PhotoStack assetIds={previewAssetIds} height={photoHeight} />}
-        title={'Keep backing up with\u00A0Pro'}
-      />
+      {/* A small phone has room for the photos or for all three plans. */}
+      {isCompact ? (
+        <View style={styles.compactTitle}>
+          <Headline title={TITLE} />
+        </View>
+      ) : (
+        <StatusHero
+          illustration={<PhotoStack assetIds={previewAssetIds} height={photoHeight} />}
+          title={TITLE}
+        />
+      )}
       <View style={styles.benefits}>
         {benefits.map((benefit) => (
           <View key={benefit} style={styles.benefit}>
@@ -39,6 +49,8 @@ export function PaywallPitch() {
 
 const styles = StyleSheet.create({
   pitch: { gap: spacing.sm, paddingBottom: spacing.sm },
+  // Clear of the Close button.
+  compactTitle: { paddingHorizontal: MIN_TOUCH_SIZE },
   benefits: { alignSelf: 'center', maxWidth: '100%', gap: spacing.sm },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });
