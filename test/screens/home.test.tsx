@@ -180,6 +180,16 @@ describe('damage that no sync repairs', () => {
     expect(screen.queryByText('Off your phone, still on your drive')).not.toBeOnTheScreen();
   });
 
+  test('is cleared by a check after the file was deleted on a computer', async () => {
+    const app = await createAppWithDamagedCopy();
+    app.files.deletePath('Trip/IMG_0001.HEIC');
+    await app.runSync({ kind: 'driveCheck' });
+
+    await renderApp(app);
+
+    expect(await screen.findByText('Everything is backed up')).toBeOnTheScreen();
+  });
+
   test('leads to the report that names the file', async () => {
     await renderApp(await createAppWithDamagedCopy());
 

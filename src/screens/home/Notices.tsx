@@ -57,7 +57,7 @@ function DamageNotice({ status: { damagedCopyCount }, runs }: NoticesProps) {
       icon={FileX}
       tone="danger"
       title={`${formatQuantity(damagedCopyCount, 'older copy is', 'older copies are')} damaged`}
-      message="A sync can't repair the copy of a photo that has left its album or this phone."
+      message="A sync can't repair this. Restore or delete the damaged files on a computer, then check the drive again."
       action={{ label: listingRun ? 'See the report' : 'Check this drive', onPress: listCopies }}
     />
   );
