@@ -25,8 +25,8 @@ function describeCount(album: AlbumSummary, allPhotos?: AlbumSummary): { label: 
   }
   // A partial count of All Photos does not say which of this album's items are on the drive.
   return isFullyBackedUp(allPhotos)
-    ? { label: `${formatCount(itemCount)} backed up in All Photos`, isFull: true }
-    : { label: `${formatQuantity(itemCount, 'item')} · part of All Photos`, isFull: false };
+    ? { label: `${formatCount(itemCount)} backed up in All\u00A0Photos`, isFull: true }
+    : { label: `${formatQuantity(itemCount, 'item')} · part of All\u00A0Photos`, isFull: false };
 }
 
 interface BackedUpCountProps {

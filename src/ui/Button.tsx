@@ -91,7 +91,7 @@ export function TextButton({
       }}
       style={({ pressed }) => [styles.target, styles.centered, pressed && styles.pressed]}
     >
-      <Text variant={variant} color={color}>
+      <Text style={styles.textLabel} variant={variant} color={color}>
         {label}
       </Text>
     </Pressable>
@@ -122,6 +122,8 @@ export function IconButton({ label, onPress, icon, color }: IconButtonProps) {
 const styles = StyleSheet.create({
   target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
   centered: { alignItems: 'center' },
+  // A label that wraps keeps the margin that one line has inside the target.
+  textLabel: { marginVertical: 10 },
   pressed: { opacity: PRESSED_OPACITY },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   large: {

@@ -3,6 +3,7 @@ import { useColorScheme } from 'react-native';
 const lightColors = {
   background: '#F4F5F7',
   surface: '#FFFFFF',
+  raisedSurface: '#FFFFFF',
   separator: '#E4E7EC',
   switchTrack: '#D3D8E0',
   otherUsage: '#A7AEBA',
@@ -26,6 +27,7 @@ export type ColorName = keyof Colors;
 const darkColors: Colors = {
   background: '#0B0D12',
   surface: '#181B22',
+  raisedSurface: '#2A2F3A',
   separator: '#2A2F3A',
   switchTrack: '#3A414F',
   otherUsage: '#5B6472',

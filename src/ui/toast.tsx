@@ -44,7 +44,7 @@ function ToastCard({ tone, title, message }: ToastContent) {
   return (
     <View
       role="alert"
-      style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.separator }]}
+      style={[styles.card, { backgroundColor: colors.raisedSurface, borderColor: colors.separator }]}
     >
       <Icon icon={TONE_ICONS[tone]} size={22} color={tones[tone].foreground} />
       <View style={styles.texts}>
