@@ -100,7 +100,7 @@ export const albumScenarios: Scenario[] = [
   {
     name: 'albums-unusual-titles',
     arrange: UNUSUAL_ALBUMS,
-    steps: [OPEN_ALBUMS, waitForText('0 / 120,000')],
+    steps: [OPEN_ALBUMS, waitForText('120,000 items')],
   },
   {
     name: 'album-loading',
