@@ -163,6 +163,19 @@ export function listQueueEntries(
   );
 }
 
+export async function addCopiedBytes(
+  executor: SqlExecutor,
+  runId: number,
+  item: { albumDirectoryId: number; assetId: string },
+  byteCount: number,
+): Promise<void> {
+  await executor.executeSql(
+    `UPDATE run_items SET copied_byte_count = copied_byte_count + ?
+     WHERE run_id = ? AND album_directory_id = ? AND asset_id = ?`,
+    [byteCount, runId, item.albumDirectoryId, item.assetId],
+  );
+}
+
 /** An item that was written earlier in the run stays copied when a second look finds nothing to do. */
 export async function saveItemResult(
   executor: SqlExecutor,

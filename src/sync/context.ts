@@ -10,7 +10,7 @@ export interface TaskContext extends DriveContext {
 }
 
 export interface RunContext extends TaskContext {
-  run: Pick<SyncRun, 'id' | 'kind' | 'albumId'>;
+  run: Pick<SyncRun, 'id' | 'kind' | 'albumId' | 'startedAt'>;
   /** As of the start of the run. */
   settings: Settings;
   maxFileByteSize: number | null;

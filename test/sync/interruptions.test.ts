@@ -51,6 +51,14 @@ describe.each(PLATFORMS)('on %s', (_name, platform) => {
     expect(app.files.listFiles()).toEqual(['Trip/A.HEIC']);
   });
 
+  test('Resume counts a file renamed just before the process died as copied', async () => {
+    const app = await createTestApp({ ...platform, albums: { Trip: [createPhoto('A')] } });
+    await crashDuringSync(app, 'after', 'moveFile');
+    const [run] = await app.application.listRuns();
+
+    expect(await app.resumeRun(run?.id ?? NaN)).toMatchObject({ copiedCount: 1, skippedCount: 0 });
+  });
+
   test('an unreadable photo fails alone, with its cause', async () => {
     const app = await createTestApp({ ...platform, albums: { Trip: createPhotos(3) } });
     app.fakes.photoLibrary.reader.failNextRead('IMG_0002', 'photo');

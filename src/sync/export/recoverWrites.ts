@@ -15,8 +15,16 @@ import {
   rethrowIfFatal,
 } from '../driveAccess';
 
-/** Settles the writes that a crash or an unplug cut short, in selected albums and others alike. */
-export async function recoverWrites(context: TaskContext): Promise<void> {
+export interface ConfirmedWrite {
+  item: ExportedItem;
+  file: ExportedFile;
+}
+
+/**
+ * Settles the writes that a crash or an unplug cut short, in selected albums and others alike.
+ * Returns those that had completed.
+ */
+export async function recoverWrites(context: TaskContext): Promise<ConfirmedWrite[]> {
   const { database } = context;
   const directories = await listActiveDirectories(database);
 
@@ -25,12 +33,15 @@ export async function recoverWrites(context: TaskContext): Promise<void> {
     if (entries !== null) await setPartialFileFlag(database, id, { mayHavePartialFiles: false });
   }
 
+  const confirmedWrites: ConfirmedWrite[] = [];
   for (const item of await listItemsWithUnconfirmedFiles(database)) {
     for (const file of item.files.filter(({ state }) => state === 'unconfirmed')) {
       file.state = await confirmFile(context, item, file, await getFilePath(database, file));
+      if (file.state === 'done') confirmedWrites.push({ item, file });
     }
     await database.runTransaction((transaction) => saveItemWithFiles(transaction, item));
   }
+  return confirmedWrites;
 }
 
 async function confirmFile(

@@ -2,6 +2,7 @@ import { listAlbumDirectories, type AlbumDirectory } from '../../database/albumD
 import { countAlbumAssets, listPresentAlbums } from '../../database/albumRepository';
 import type { SqlExecutor } from '../../database/database';
 import {
+  addCopiedBytes,
   dequeueUnfinishedItems,
   enqueueChangedItems,
   enqueueRemainingItems,
@@ -15,6 +16,7 @@ import { assignAlbumDirectories } from '../albums/assignAlbumDirectories';
 import { reconcileAlbumDirectories, renameAlbumDirectories } from '../albums/renameAlbumDirectories';
 import type { RunContext } from '../context';
 import { recoverWrites } from '../export/recoverWrites';
+import type { Listing } from '../Listing';
 
 /** Scans the library, readies the album directories and fills the queue. Returns the run's albums. */
 export async function planRun(context: RunContext): Promise<AlbumDirectory[]> {
@@ -25,11 +27,17 @@ export async function planRun(context: RunContext): Promise<AlbumDirectory[]> {
   });
   if (run.kind !== 'driveCheck') requireOriginalAccess(scan);
 
-  const albums = await prepareAlbumDirectories(context, scan);
+  const rootListing = await reconcileAlbumDirectories(context);
+  const confirmedWrites = await recoverWrites(context);
+  const albums = await prepareAlbumDirectories(context, scan, rootListing);
   const albumIds = albums.map(({ albumId }) => albumId);
   await database.runTransaction(async (transaction) => {
     await dequeueUnfinishedItems(transaction, run.id);
     for (const album of albums) await enqueueAlbum(transaction, context, album);
+    // A file that this run wrote before its interruption counts as copied, not as skipped.
+    for (const { item, file } of confirmedWrites) {
+      if (file.exportedAt > run.startedAt) await addCopiedBytes(transaction, run.id, item, file.byteSize);
+    }
     const albumItemCount = await countAlbumAssets(transaction, albumIds);
     await markRunCopying(transaction, run.id, { isScanComplete: scan.isComplete, albumItemCount });
   });
@@ -43,10 +51,12 @@ function requireOriginalAccess({ permission }: ScanResult): void {
   throw new AppError(errorCode, `permission=${permission}: expected full or limited`);
 }
 
-async function prepareAlbumDirectories(context: RunContext, scan: ScanResult): Promise<AlbumDirectory[]> {
+async function prepareAlbumDirectories(
+  context: RunContext,
+  scan: ScanResult,
+  rootListing: Listing,
+): Promise<AlbumDirectory[]> {
   const { database, run } = context;
-  const rootListing = await reconcileAlbumDirectories(context);
-  await recoverWrites(context);
   if (run.kind === 'driveCheck') return listAlbumDirectories(database);
 
   const albumIds = (await listPresentAlbums(database))
