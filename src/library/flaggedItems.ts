@@ -18,6 +18,7 @@ const FlaggedItemSchema = v.object({
   relativePath: v.string(),
   byteCount: v.number(),
   isOnPhone: SqlBooleanSchema,
+  isDamaged: SqlBooleanSchema,
   requiresReview: SqlBooleanSchema,
   errorCode: v.nullable(v.picklist(ERROR_CODES)),
 });
@@ -44,6 +45,7 @@ export function listFlaggedItems(
     FlaggedItemSchema,
     `SELECT id, asset_id AS assetId, is_on_phone AS isOnPhone, requires_review AS requiresReview,
        error_code AS errorCode,
+       EXISTS (SELECT 1 FROM exported_files WHERE item_id = page.id AND state = 'damaged') AS isDamaged,
        ${createMainFileSql('file_name', 'page.id')} AS fileName,
        ${createMainFileSql(RELATIVE_PATH_SQL, 'page.id')} AS relativePath,
        (SELECT coalesce(sum(byte_size), 0) FROM stored_files WHERE item_id = page.id) AS byteCount

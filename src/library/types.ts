@@ -94,6 +94,8 @@ export interface FlaggedItem {
   relativePath: string;
   byteCount: number;
   isOnPhone: boolean;
+  /** A check found one of its files missing or different from its recorded hash. */
+  isDamaged: boolean;
   /** Automatic cleanup leaves this item for the user to decide. */
   requiresReview: boolean;
   /** Why the last deletion failed. */

@@ -31,6 +31,16 @@ test('tells copies whose photo is on the phone from those whose photo is not', a
   expect(await screen.findByText('No longer on your phone')).toBeOnTheScreen();
 });
 
+test('marks a copy that a drive check found damaged', async () => {
+  const app = await createFlaggedApp();
+  app.files.corruptFile('Home/GONE.HEIC');
+  await app.runSync({ kind: 'driveCheck' });
+
+  await showFlaggedCopies(app);
+
+  expect(await screen.findByText('This copy is damaged or missing on the drive.')).toBeOnTheScreen();
+});
+
 test('Keep clears one flag and leaves the file', async () => {
   const app = await createFlaggedApp();
   await showFlaggedCopies(app);

@@ -84,6 +84,11 @@ export function FlaggedItemRow({ group, index, actions }: FlaggedItemRowProps) {
           />
         </View>
       </View>
+      {item.isDamaged && (
+        <Text variant="caption" color="danger" style={styles.error}>
+          This copy is damaged or missing on the drive.
+        </Text>
+      )}
       {item.errorCode !== null && (
         <Text variant="caption" color="danger" style={styles.error}>
           {`Not deleted. ${getErrorMessage(item.errorCode, capabilities)}`}
